@@ -1,0 +1,4 @@
+/** An error that the operator can correct. Commands print its message without a stack trace. */
+export class UserError extends Error {
+  name = 'UserError';
+}
