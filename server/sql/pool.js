@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const API_STATEMENT_TIMEOUT_MS = 10_000;
 
 // pg defaults to $USER, which service managers and containers leave unset; libpq asks the system.
 pg.defaults.user ??= userInfo().username;
@@ -29,6 +30,17 @@ export function createPool(databaseUrl, poolOptions = {}) {
   pool.on('error', ignoreConnectionError);
   pool.on('connect', (client) => client.on('error', ignoreConnectionError));
   return pool;
+}
+
+/** Creates the API's pool, whose timeouts turn an unresponsive database into a failed query. */
+export function createApiPool(databaseUrl) {
+  return createPool(databaseUrl, {
+    application_name: 'tallybus-api',
+    statement_timeout: API_STATEMENT_TIMEOUT_MS,
+    query_timeout: API_STATEMENT_TIMEOUT_MS + 1000,
+    // Releases the locks of a server process that is frozen or disconnected.
+    idle_in_transaction_session_timeout: API_STATEMENT_TIMEOUT_MS,
+  });
 }
 
 /** Runs `callback(client)` in a transaction and returns its result. Rolls back if it throws. */

@@ -1,0 +1,7 @@
+/**
+ * Defines a statement that PostgreSQL prepares once per connection under the unique `name`.
+ * Returns `(client, values) => rows`, where `client` is a pool or a checked-out connection.
+ */
+export function defineStatement(name, text) {
+  return async (client, values) => (await client.query({ name, text, values })).rows;
+}
