@@ -1,0 +1,74 @@
+import { createCredentialStore } from './credentialStore.js';
+import { countStoredOps, loadOpLog } from './opLog.js';
+import { createRecordStore, listStoredMonitorIds } from './recordStore.js';
+import { deleteSnapshot } from './snapshotStore.js';
+
+// iOS keeps the keychain across a reinstall but not AsyncStorage, so a session counts only while
+// this record exists.
+const INSTALL_MARKER_NAME = 'install';
+
+// Without the key, records that an interruption leaves behind cannot be decrypted.
+async function eraseMonitorData(adapters, monitorId) {
+  await createCredentialStore(adapters).deleteKey(monitorId);
+  const records = createRecordStore(adapters, monitorId);
+  await records.removeRecords(await records.listNames());
+}
+
+/** Stores `session` (`{ monitor, token }`) and creates the monitor's key if there is none. */
+export async function storeSession(adapters, session) {
+  const credentials = createCredentialStore(adapters);
+  const encryptionKey = await credentials.loadOrCreateKey(session.monitor.id);
+  const records = createRecordStore(adapters, session.monitor.id, encryptionKey);
+  await records.writeRecord(INSTALL_MARKER_NAME, {});
+  await credentials.saveSession(session);
+}
+
+/** Replaces the session with a tombstone, which makes `restoreSession` erase the monitor's data. */
+export async function markSignedOut(adapters, monitorId) {
+  await createCredentialStore(adapters).saveSession({ signedOutMonitorId: monitorId });
+}
+
+/** Resolves to `{ monitor, token, encryptionKey }`, or to null if nobody is signed in. */
+export async function restoreSession(adapters) {
+  const credentials = createCredentialStore(adapters);
+  const session = await credentials.loadSession();
+  if (!session) return null;
+
+  if (session.signedOutMonitorId) {
+    await eraseMonitorData(adapters, session.signedOutMonitorId);
+  } else {
+    const encryptionKey = await credentials.loadKey(session.monitor.id);
+    const records = createRecordStore(adapters, session.monitor.id);
+    const markerNames = await records.listNames(INSTALL_MARKER_NAME);
+    if (encryptionKey && markerNames.length > 0) return { ...session, encryptionKey };
+  }
+  await credentials.deleteSession();
+  return null;
+}
+
+async function releaseMonitorData(adapters, monitorId) {
+  await deleteSnapshot(createRecordStore(adapters, monitorId));
+  const encryptionKey = await createCredentialStore(adapters).loadKey(monitorId);
+  const opLog = await loadOpLog(createRecordStore(adapters, monitorId, encryptionKey));
+  const heldOpCount = opLog.listUnsentEntries().length + opLog.unreadableCount;
+  if (heldOpCount === 0) await eraseMonitorData(adapters, monitorId);
+  return heldOpCount;
+}
+
+/**
+ * Deletes the data of every monitor but `signedInMonitorId`, except logs with unsent ops.
+ * Resolves to the number of ops that wait for their owners.
+ */
+export async function releaseOtherMonitors(adapters, signedInMonitorId) {
+  let heldOpCount = 0;
+  for (const monitorId of await listStoredMonitorIds(adapters.storage)) {
+    if (monitorId === signedInMonitorId) continue;
+    try {
+      heldOpCount += await releaseMonitorData(adapters, monitorId);
+    } catch {
+      // Another monitor's data must not lock this one out. The next start repeats the release.
+      heldOpCount += await countStoredOps(createRecordStore(adapters, monitorId));
+    }
+  }
+  return heldOpCount;
+}

@@ -1,0 +1,121 @@
+const OP_PREFIX = 'op/';
+const VERDICT_PREFIX = 'verdict/';
+
+/**
+ * Android gives AsyncStorage 6 MB. Accepted ops leave the log only after a snapshot is stored, so
+ * the log must always leave room for two snapshots.
+ */
+export const MAX_LOG_ENTRIES = 5000;
+
+/** Rejected ops are kept for their labels. The server's ledger holds all of them permanently. */
+export const MAX_REJECTED_ENTRIES = 1000;
+
+function formatName(prefix, sequence) {
+  return `${prefix}${String(sequence).padStart(10, '0')}`;
+}
+
+function parseSequence(opName) {
+  return Number(opName.slice(OP_PREFIX.length));
+}
+
+function selectEntriesToKeep(entries) {
+  const rejectedEntries = entries.filter((entry) => entry.status === 'rejected');
+  const keptIds = new Set(rejectedEntries.slice(-MAX_REJECTED_ENTRIES).map(({ op }) => op.id));
+  // A void that names a kept rejection is what shows that rejection as undone.
+  return entries.filter(
+    ({ op, status }) =>
+      status === 'unsent' || keptIds.has(op.id) || keptIds.has(op.payload.confirmationId),
+  );
+}
+
+/** Counts stored ops without decrypting them, whatever their verdict. */
+export async function countStoredOps(records) {
+  return (await records.listNames(OP_PREFIX)).length;
+}
+
+/**
+ * Loads the op log. Each op is one immutable record, and each reply's verdicts are another.
+ * An entry is `{ sequence, op, labels, status, reason }`, where `status` is `unsent`, `accepted`
+ * or `rejected`, and `labels` holds display names that are never sent.
+ */
+export async function loadOpLog(records) {
+  const opNames = await records.listNames(OP_PREFIX);
+  const verdictNames = await records.listNames(VERDICT_PREFIX);
+  const storedOps = await records.readRecords(opNames);
+  const storedVerdicts = await records.readRecords(verdictNames);
+
+  const entriesByOpId = new Map();
+  const unsentByOpId = new Map();
+  const verdictsByName = new Map();
+  // Unreadable records keep their sequence numbers, so they are never overwritten.
+  let lastSequence = opNames.length > 0 ? parseSequence(opNames[opNames.length - 1]) : 0;
+
+  function addEntry(sequence, { op, labels }) {
+    const entry = { sequence, op, labels, status: 'unsent', reason: null };
+    entriesByOpId.set(op.id, entry);
+    unsentByOpId.set(op.id, entry);
+    return entry;
+  }
+
+  function applyVerdicts(name, verdicts) {
+    verdictsByName.set(name, verdicts);
+    for (const { id, reason } of verdicts) {
+      if (!unsentByOpId.delete(id)) continue;
+      const status = reason ? 'rejected' : 'accepted';
+      entriesByOpId.set(id, { ...entriesByOpId.get(id), status, reason });
+    }
+  }
+
+  storedOps.forEach((record, index) => record && addEntry(parseSequence(opNames[index]), record));
+  // If a verdict record is unreadable, its ops are sent again and get the same verdicts.
+  storedVerdicts.forEach((verdicts, index) => applyVerdicts(verdictNames[index], verdicts ?? []));
+
+  return {
+    unreadableCount: storedOps.filter((record) => !record).length,
+    isFull: () => entriesByOpId.size >= MAX_LOG_ENTRIES,
+    listEntries: () => [...entriesByOpId.values()],
+    listUnsentEntries: () => [...unsentByOpId.values()],
+
+    /** Stores `op` durably and returns its entry. */
+    async appendOp(op, labels) {
+      lastSequence += 1;
+      const sequence = lastSequence;
+      const name = formatName(OP_PREFIX, sequence);
+      try {
+        await records.writeRecord(name, { op, labels });
+      } catch (error) {
+        // The monitor is told that nothing was saved, so the op must not appear after a restart.
+        await records.removeRecords([name]).catch(() => {});
+        throw error;
+      }
+      return addEntry(sequence, { op, labels });
+    },
+
+    /** Records one or more `{ id, reason }` verdicts for unsent ops and returns their entries. */
+    async settleOps(verdicts) {
+      const name = formatName(VERDICT_PREFIX, entriesByOpId.get(verdicts[0].id).sequence);
+      // Without this record the ops are only sent again after a restart, which is safe.
+      await records.writeRecord(name, verdicts).catch(() => {});
+      applyVerdicts(name, verdicts);
+      return verdicts.map(({ id }) => entriesByOpId.get(id));
+    },
+
+    /** Call only after storing a snapshot that was requested after the last `settleOps`. */
+    async removeSettledOps() {
+      const entries = [...entriesByOpId.values()];
+      const keptIds = new Set(selectEntriesToKeep(entries).map(({ op }) => op.id));
+      const obsoleteEntries = entries.filter(({ op }) => !keptIds.has(op.id));
+      const obsoleteVerdictNames = [...verdictsByName]
+        .filter(([, verdicts]) => !verdicts.some(({ id }) => keptIds.has(id)))
+        .map(([name]) => name);
+
+      // Oldest first: after an interruption, what remains still replays to the same state.
+      await records.removeRecords([
+        ...obsoleteEntries.map((entry) => formatName(OP_PREFIX, entry.sequence)),
+        ...obsoleteVerdictNames,
+      ]);
+      for (const { op } of obsoleteEntries) entriesByOpId.delete(op.id);
+      for (const name of obsoleteVerdictNames) verdictsByName.delete(name);
+    },
+  };
+}
