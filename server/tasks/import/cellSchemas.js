@@ -1,0 +1,110 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+import { MAX_ID_LENGTH } from '../../../domain/limits.js';
+
+// Each message continues a sentence that begins with the quoted value.
+
+const MAX_STOP_ORDER = 999;
+const TIME_FORMATS = ['H:mm', 'H:mm:ss', 'H:mm:ss:u', 'h:mma', 'h:mm:ssa', 'ha', "H'h'mm"];
+
+/** Reports `message` from within a zod transform. */
+export function rejectValue(context, message) {
+  context.addIssue({ code: 'custom', message });
+  return z.NEVER;
+}
+
+/** Caches the results of `parseText`, for a slow parser of a column with few distinct values. */
+export function memoizeParser(parseText) {
+  const resultsByText = new Map();
+  return (text) => {
+    if (!resultsByText.has(text)) resultsByText.set(text, parseText(text));
+    return resultsByText.get(text);
+  };
+}
+
+export function createTextSchema(maxLength) {
+  return z
+    .string()
+    .min(1, 'is empty')
+    .max(maxLength, `is longer than ${maxLength} characters. Shorten it`)
+    .regex(/^[^\p{Cc}\ufffd]*$/u, 'contains a damaged or control character. Type it again');
+}
+
+export const nameSchema = createTextSchema(200);
+
+/** Extends `schema` to refuse a long number that a spreadsheet has rounded, such as 1.23E+11. */
+function refuseRoundedNumber(schema) {
+  return schema.refine(
+    (text) => !/^\d([.,]\d+)?E\+\d+$/i.test(text),
+    'was rounded by a spreadsheet. Format the column as text and enter its values again',
+  );
+}
+
+export const studentIdSchema = refuseRoundedNumber(createTextSchema(MAX_ID_LENGTH)).refine(
+  (text) => Buffer.byteLength(text) <= MAX_ID_LENGTH,
+  `is longer than ${MAX_ID_LENGTH} bytes. Shorten it`,
+);
+
+export const qrTokenSchema = z
+  .string()
+  .regex(/^[!-~]{16,32}$/, 'must be 16 to 32 characters, without spaces or accents');
+
+export const routeTypeSchema = z
+  .string()
+  .transform((text) => text.toLowerCase().replace(/[\s_\p{Pd}]/gu, ''))
+  .pipe(z.enum(['pickup', 'dropoff'], 'must be pickup or drop-off'));
+
+const STOP_ORDER_MESSAGE = `must be a whole number from 1 to ${MAX_STOP_ORDER}`;
+export const stopOrderSchema = z
+  .string()
+  .regex(/^\+?\d+([.,]0{0,2})?$/, STOP_ORDER_MESSAGE)
+  .transform((text) => Number.parseInt(text, 10))
+  .refine((order) => order >= 1 && order <= MAX_STOP_ORDER, STOP_ORDER_MESSAGE);
+
+export function createCoordinateSchema(maxDegrees) {
+  const message = `must be decimal degrees from -${maxDegrees} to ${maxDegrees}, such as 42.3601`;
+  return z
+    .string()
+    .transform((text) => text.replace(',', '.').replace(/^[−–]/, '-'))
+    .pipe(z.string().regex(/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i, message))
+    .transform(Number)
+    .refine((degrees) => Math.abs(degrees) <= maxDegrees, message);
+}
+
+const parseTime = memoizeParser((text) => {
+  const compactText = text
+    .replaceAll(' ', '')
+    .replace(/([ap])\.?m\.?$/i, '$1m')
+    .replaceAll('.', ':');
+  const times = TIME_FORMATS.map((format) =>
+    DateTime.fromFormat(compactText, format, { locale: 'en-US', zone: 'utc' }),
+  );
+  return times.find((time) => time.isValid)?.toFormat('HH:mm');
+});
+
+/** Parses a time of day to `HH:mm`. `0.30` is refused: spreadsheets store 07:12 as that fraction. */
+export const timeSchema = z
+  .string()
+  .refine((text) => !/^0[.,]\d+$/.test(text), 'is a number. Format the column as a time')
+  .transform(
+    (text, context) =>
+      parseTime(text) ?? rejectValue(context, 'is not a time. Write it as 07:05 or 7:05 AM'),
+  );
+
+/** Parses a phone number to E.164. `phoneRegion` is the country of a number without `+`. */
+export function createPhoneSchema(phoneRegion) {
+  return refuseRoundedNumber(z.string()).transform((text, context) => {
+    const phone = parsePhoneNumberFromString(text, { defaultCountry: phoneRegion, extract: false });
+    if (phone?.ext) {
+      return rejectValue(context, 'has an extension, which the app cannot dial. Remove it');
+    }
+    if (phone?.isPossible() && z.regexes.e164.test(phone.number)) return phone.number;
+    return rejectValue(
+      context,
+      phoneRegion || text.startsWith('+')
+        ? 'is not a possible phone number. Write one number, with its area code'
+        : 'has no country code. Start it with +, or set PHONE_REGION to a country such as US',
+    );
+  });
+}
