@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { addDays, getLocalDate } from '../../domain/calendar.js';
 import { CACHE_RADIUS_DAYS } from '../../domain/limits.js';
 import { importFile } from '../../server/tasks/import/importFile.js';
+import { recordDemoHistory } from './demoHistory.js';
 import { DEMO_MONITORS, DEMO_ROUTE_NAMES, saveDemoMonitors } from './demoMonitors.js';
 
 const PAST_DAY_COUNT = 21;
@@ -64,6 +65,7 @@ export async function loadDemoDistrict(pool, { timeZone, nowMs = Date.now() }) {
   await saveDemoMonitors(pool);
   await importDistrictFiles(pool);
   await importSchedule(pool, today);
+  await recordDemoHistory(pool, { today, timeZone, nowMs });
   const logins = DEMO_MONITORS.map(({ username, password, fullName }) => ({
     username,
     password,
