@@ -1,4 +1,5 @@
 import pg from 'pg';
+import { isDatabaseUnavailable } from '../sql/availability.js';
 import { UserError } from '../userError.js';
 
 const CLEAR_LINE = '\r\x1b[K';
@@ -49,6 +50,8 @@ export function printTable(headings, rows) {
 export function printError(error) {
   if (error instanceof UserError) {
     [error.message, ...(error.details ?? [])].forEach(printNote);
+  } else if (isDatabaseUnavailable(error)) {
+    printNote(`The database did not finish the command (${error.message}): run it again.`);
   } else if (error instanceof pg.DatabaseError) {
     printNote(`The database refused the command, and nothing was changed: ${error.message}.`);
   } else {

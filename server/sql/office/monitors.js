@@ -30,17 +30,17 @@ export async function insertMonitor(client, { username, fullName, email, phone }
 }
 
 /** Sets and returns a generated password, and expires the monitor's sessions. */
-export async function replacePassword(client, monitor) {
+export async function replacePassword(client, monitorId) {
   const { rows } = await client.query(
     `update auth_users set password_hash = hash_password(password)
      from monitors, generate_password() as password
      where monitors.id = $1 and auth_users.id = monitors.auth_user_id
      returning password`,
-    [monitor.id],
+    [monitorId],
   );
   // The rows are kept, so that a lost phone still gets account_disabled if the office disables it.
   await client.query(`update sessions set last_used_at = 'epoch' where monitor_id = $1`, [
-    monitor.id,
+    monitorId,
   ]);
   return rows[0].password;
 }

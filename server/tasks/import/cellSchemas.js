@@ -14,7 +14,7 @@ export function rejectValue(context, message) {
   return z.NEVER;
 }
 
-/** Caches the results of `parseText`, for a slow parser of a column with few distinct values. */
+/** Caches the results of `parseText`, for a slow parser of a column whose values repeat. */
 export function memoizeParser(parseText) {
   const resultsByText = new Map();
   return (text) => {
@@ -92,19 +92,21 @@ export const timeSchema = z
       parseTime(text) ?? rejectValue(context, 'is not a time. Write it as 07:05 or 7:05 AM'),
   );
 
+function parsePhone(text, phoneRegion) {
+  const phone = parsePhoneNumberFromString(text, { defaultCountry: phoneRegion, extract: false });
+  if (phone?.ext) return { fault: 'has an extension, which the app cannot dial. Remove it' };
+  if (phone?.isPossible() && z.regexes.e164.test(phone.number)) return { number: phone.number };
+  if (phoneRegion || text.startsWith('+')) {
+    return { fault: 'is not a possible phone number. Write one number, with its area code' };
+  }
+  return { fault: 'has no country code. Start it with +, or set PHONE_REGION, such as to US' };
+}
+
 /** Parses a phone number to E.164. `phoneRegion` is the country of a number without `+`. */
 export function createPhoneSchema(phoneRegion) {
+  const parseRegionPhone = memoizeParser((text) => parsePhone(text, phoneRegion));
   return refuseRoundedNumber(z.string()).transform((text, context) => {
-    const phone = parsePhoneNumberFromString(text, { defaultCountry: phoneRegion, extract: false });
-    if (phone?.ext) {
-      return rejectValue(context, 'has an extension, which the app cannot dial. Remove it');
-    }
-    if (phone?.isPossible() && z.regexes.e164.test(phone.number)) return phone.number;
-    return rejectValue(
-      context,
-      phoneRegion || text.startsWith('+')
-        ? 'is not a possible phone number. Write one number, with its area code'
-        : 'has no country code. Start it with +, or set PHONE_REGION to a country such as US',
-    );
+    const { number, fault } = parseRegionPhone(text);
+    return number ?? rejectValue(context, fault);
   });
 }

@@ -17,7 +17,7 @@ function skipLines(text, lineCount) {
 }
 
 function countLineBreaks(record) {
-  return record.reduce((count, cell) => count + (cell.match(/\n/g)?.length ?? 0), 0);
+  return record.join('').split('\n').length - 1;
 }
 
 // With relax_quotes, a quote that is never closed stays in its cell, which absorbs later lines.

@@ -1,6 +1,7 @@
 import { selectRoutes } from '../../sql/office/routes.js';
 import { getNameKey } from './cellText.js';
 import { quoteValue } from './faultList.js';
+import { groupRows } from './rowGroups.js';
 
 /** Returns a Map from `getNameKey(name)` to `{ id, name }` for every stored route. */
 export async function loadRoutesByKey(client) {
@@ -11,15 +12,14 @@ export async function loadRoutesByKey(client) {
 /** Sets `route_id` on each row from its `route` column. Returns the rows whose route exists. */
 export async function resolveRouteIds(client, rows, faults) {
   const routesByKey = await loadRoutesByKey(client);
-  const unknownNames = new Set();
-  for (const row of rows) {
-    row.route_id = routesByKey.get(getNameKey(row.route))?.id;
-    if (row.route_id || unknownNames.has(row.route)) continue;
-    unknownNames.add(row.route);
+  for (const [routeName, routeRows] of groupRows(rows, (row) => row.route)) {
+    const route = routesByKey.get(getNameKey(routeName));
+    for (const row of routeRows) row.route_id = route?.id;
+    if (route) continue;
     faults.add(
-      row.line,
+      routeRows[0].line,
       'route',
-      `there is no route ${quoteValue(row.route)}. Correct the name, or import the route first.`,
+      `there is no route ${quoteValue(routeName)}. Correct the name, or import the route first.`,
     );
   }
   return rows.filter((row) => row.route_id);

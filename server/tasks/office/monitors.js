@@ -9,6 +9,7 @@ import { selectOpenServices } from '../../sql/office/services.js';
 import { runOfficeTransaction } from '../../sql/office/transactions.js';
 import { UserError } from '../../userError.js';
 import { createPhoneSchema, nameSchema } from '../import/cellSchemas.js';
+import { resetLoginThrottle } from '../loginThrottle.js';
 import { parseArgument } from './arguments.js';
 import { requireMonitor } from './lookups.js';
 
@@ -45,11 +46,14 @@ export async function addMonitor(pool, { username, fullName, email, phone, phone
   }
 }
 
-/** Generates and returns a new password, and ends all of the monitor's sessions. */
+/** Generates and returns a new password, ends all sessions and lifts any login throttling. */
 export function resetPassword(pool, username) {
-  return runOfficeTransaction(pool, async (client) =>
-    replacePassword(client, await requireMonitor(client, username)),
-  );
+  return runOfficeTransaction(pool, async (client) => {
+    const monitor = await requireMonitor(client, username);
+    await resetLoginThrottle(client, monitor.username);
+    if (monitor.email) await resetLoginThrottle(client, monitor.email);
+    return replacePassword(client, monitor.id);
+  });
 }
 
 /** Disables an account. Returns `{ count, firstDate }` of its services that need a monitor. */
