@@ -3,6 +3,11 @@ import { runTransaction } from './pool.js';
 import { defineStatement } from './statement.js';
 
 const CANONICAL_UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const LOCK_NOT_AVAILABLE = '55P03';
+
+export function isLockTimeout(error) {
+  return error.code === LOCK_NOT_AVAILABLE;
+}
 
 /** Runs `callback(client)` in a transaction that fails if a lock wait exceeds `lockTimeoutMs`. */
 export function runOpTransaction(pool, lockTimeoutMs, callback) {

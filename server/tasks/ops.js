@@ -1,6 +1,7 @@
+import pLimit from 'p-limit';
 import { applyOpBatch } from '../../domain/opBatch.js';
 import { parseOp } from '../../domain/opSchema.js';
-import { runOpTransaction } from '../sql/opReads.js';
+import { isLockTimeout, runOpTransaction } from '../sql/opReads.js';
 import { writeOpChanges } from '../sql/opWrites.js';
 import { createBatchQueue } from './batchQueue.js';
 import { collectOpChanges } from './opChanges.js';
@@ -11,9 +12,15 @@ const MAX_OPS_PER_GROUP = 500;
 
 // A group waits only briefly, so that a row locked in the console delays no other monitor.
 const GROUP_LOCK_TIMEOUT_MS = 100;
-const SINGLE_LOCK_TIMEOUT_MS = 5000;
+
+// Retries take turns on a few connections, so that blocked ones cannot exhaust the pool.
+const RETRY_CONCURRENCY = 3;
+const RETRY_LOCK_TIMEOUT_MS = 500;
+const RETRY_TIMEOUT_MS = 10_000;
 
 export function createOpTasks({ pool, routeCache, now }) {
+  const limitRetries = pLimit(RETRY_CONCURRENCY);
+
   /** Judges and stores `requests` in one transaction. Returns the `results` of each. */
   function commitRequests(requests, lockTimeoutMs) {
     return runOpTransaction(pool, lockTimeoutMs, async (client) => {
@@ -27,9 +34,16 @@ export function createOpTasks({ pool, routeCache, now }) {
     });
   }
 
-  async function commitSingleRequest(request) {
-    const [results] = await commitRequests([request], SINGLE_LOCK_TIMEOUT_MS);
-    return results;
+  async function retryRequest(request) {
+    const deadlineMs = performance.now() + RETRY_TIMEOUT_MS;
+    while (true) {
+      try {
+        const [results] = await limitRetries(commitRequests, [request], RETRY_LOCK_TIMEOUT_MS);
+        return results;
+      } catch (error) {
+        if (!isLockTimeout(error) || performance.now() > deadlineMs) throw error;
+      }
+    }
   }
 
   async function commitGroup(requests) {
@@ -38,7 +52,7 @@ export function createOpTasks({ pool, routeCache, now }) {
     } catch {
       // Each request is retried alone and reports its own error. The ledger makes this safe even
       // if the commit succeeded. The retries are not awaited, so the next group can start.
-      return requests.map(commitSingleRequest);
+      return requests.map(retryRequest);
     }
   }
 
