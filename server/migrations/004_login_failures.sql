@@ -8,3 +8,14 @@ create table login_failures (
   last_failed_at timestamptz(3) not null
 );
 create index on login_failures (last_failed_at);
+
+-- A monitor who has just been given a new password can use it at once.
+create function clear_login_failures() returns trigger language plpgsql as $$
+begin
+  delete from login_failures where login_hash = sha256(convert_to(old.username, 'UTF8'));
+  return null;
+end
+$$;
+
+create trigger clear_login_failures after update of password_hash on auth_users for each row
+  execute function clear_login_failures();
