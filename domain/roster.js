@@ -57,3 +57,15 @@ export function countRoster(entries) {
   }
   return counts;
 }
+
+/** Returns the entries assigned to `stop`, then those recorded there from another stop. */
+export function listStopEntries(entries, stop) {
+  if (!stop) return [];
+  const isAssigned = (entry) => entry.assignedStop?.id === stop.id;
+  const isRecordedHere = ({ confirmation, rejection }) =>
+    (confirmation ?? rejection?.payload)?.stopId === stop.id;
+  return [
+    ...entries.filter(isAssigned),
+    ...entries.filter((entry) => !isAssigned(entry) && isRecordedHere(entry)),
+  ];
+}

@@ -41,11 +41,14 @@ export async function openAccount(adapters, session, { emitEvent, onAccountDisab
     const { content, metadata } = replica.getSnapshot();
     const projection = replica.getProjection();
     const unsentEntries = replica.opLog.listUnsentEntries();
+    const services = projection.listServiceViews();
     return {
+      today: getLocalDate(serverClock.getNowMs(), content.assignments.timeZone),
       timeZone: content.assignments.timeZone,
       earliestDate: content.assignments.earliestDate,
       cachedRange: metadata.range,
-      services: projection.listServiceViews(),
+      services,
+      activeService: services.find((service) => service.status === 'in_progress'),
       studentsById: projection.studentsById,
       rejections: projection.rejections,
       unsentCount: unsentEntries.length,
@@ -78,8 +81,6 @@ export async function openAccount(adapters, session, { emitEvent, onAccountDisab
     ...actions,
     getState: () => (cachedState ??= buildState()),
     subscribe: changes.subscribe,
-    getToday: () =>
-      getLocalDate(serverClock.getNowMs(), replica.getSnapshot().content.assignments.timeZone),
     startSync: scheduler.start,
     syncNow: scheduler.syncNow,
     pushNow: () => scheduler.requestSync({ shouldSkipBackoff: true }),

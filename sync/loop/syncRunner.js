@@ -1,5 +1,5 @@
 import { RequestFailure } from '../api/requestFailure.js';
-import { groupBy } from '../view/groupBy.js';
+import { groupBy } from '../../domain/groupBy.js';
 import { pullAssignments } from './pull.js';
 import { pushOps } from './push.js';
 

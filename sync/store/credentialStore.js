@@ -9,16 +9,18 @@ function getEncryptionKeyName(monitorId) {
  * store propagate: a locked keychain must never be mistaken for a missing key.
  */
 export function createCredentialStore({ secureStore, cipher }) {
-  function loadKey(monitorId) {
-    return secureStore.getItem(getEncryptionKeyName(monitorId));
+  /** Resolves to `{ encrypt, decrypt }`, or to null if the monitor has no key. */
+  async function loadKey(monitorId) {
+    const encodedKey = await secureStore.getItem(getEncryptionKeyName(monitorId));
+    return encodedKey === null ? null : cipher.importKey(encodedKey);
   }
 
   async function loadOrCreateKey(monitorId) {
     const storedKey = await loadKey(monitorId);
-    if (storedKey !== null) return storedKey;
-    const newKey = await cipher.generateKey();
-    await secureStore.setItem(getEncryptionKeyName(monitorId), newKey);
-    return newKey;
+    if (storedKey) return storedKey;
+    const encodedKey = await cipher.generateKey();
+    await secureStore.setItem(getEncryptionKeyName(monitorId), encodedKey);
+    return cipher.importKey(encodedKey);
   }
 
   return {

@@ -8,10 +8,10 @@ export async function listStoredMonitorIds(storage) {
 }
 
 /**
- * Creates the store for one monitor's encrypted JSON records. `encryptionKey` may be omitted if
- * records are only listed or removed.
+ * Creates the store for one monitor's encrypted JSON records. Without `encryptionKey`, records can
+ * be listed and removed, but all are unreadable.
  */
-export function createRecordStore({ storage, cipher }, monitorId, encryptionKey) {
+export function createRecordStore({ storage }, monitorId, encryptionKey) {
   const monitorPrefix = `${KEY_PREFIX}${monitorId}/`;
   const activeWrites = new Set();
   let isClosed = false;
@@ -30,9 +30,9 @@ export function createRecordStore({ storage, cipher }, monitorId, encryptionKey)
   }
 
   async function decodeRecord(value) {
-    if (!value?.startsWith(FORMAT_PREFIX)) return undefined;
+    if (!encryptionKey || !value?.startsWith(FORMAT_PREFIX)) return undefined;
     try {
-      return JSON.parse(await cipher.decrypt(encryptionKey, value.slice(FORMAT_PREFIX.length)));
+      return JSON.parse(await encryptionKey.decrypt(value.slice(FORMAT_PREFIX.length)));
     } catch {
       return undefined;
     }
@@ -68,7 +68,7 @@ export function createRecordStore({ storage, cipher }, monitorId, encryptionKey)
     },
 
     async writeRecord(name, record) {
-      const ciphertext = await cipher.encrypt(encryptionKey, JSON.stringify(record));
+      const ciphertext = await encryptionKey.encrypt(JSON.stringify(record));
       await trackWrite(() => storage.setItem(toStorageKey(name), `${FORMAT_PREFIX}${ciphertext}`));
     },
 

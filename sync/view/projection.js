@@ -1,6 +1,6 @@
 import { computeEffects } from '../../domain/opEffects.js';
 import { applyEffects, createServiceState, indexRoute } from '../../domain/serviceState.js';
-import { groupBy } from './groupBy.js';
+import { groupBy } from '../../domain/groupBy.js';
 import { buildServiceView } from './serviceView.js';
 
 function createServiceModels({ services, routes, confirmations }, rejections) {

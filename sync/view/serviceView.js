@@ -11,20 +11,18 @@ export function buildServiceView({ state, route, rejections, unsentOpsById }, st
     unsentStudentIds.add(state.confirmationsById.get(recordId)?.studentId);
   }
 
-  const roster = buildRoster(state, rejections).map((entry) => {
-    const student = studentsById.get(entry.studentId) ?? null;
-    return {
-      ...entry,
-      student,
-      studentName: student ? student.fullName : (entry.rejection?.labels.studentName ?? null),
-      isUnsent: unsentStudentIds.has(entry.studentId),
-    };
-  });
+  const roster = buildRoster(state, rejections).map((entry) => ({
+    ...entry,
+    student: studentsById.get(entry.studentId) ?? null,
+    isUnsent: unsentStudentIds.has(entry.studentId),
+  }));
 
+  const currentStop = getCurrentStop(state);
   return {
     ...state.service,
     route,
-    currentStop: getCurrentStop(state),
+    currentStop,
+    nextStop: route.stops.find((stop) => stop.order === currentStop.order + 1) ?? null,
     roster,
     counts: countRoster(roster),
     confirmations: [...state.confirmationsById.values()],
