@@ -1,0 +1,18 @@
+import { CameraView } from 'expo-camera';
+import { StyleSheet } from 'react-native';
+
+const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
+
+/** Fills its parent with the back camera and calls `onCode(text)` for each frame with a QR code. */
+export default function Viewfinder({ isTorchOn, onCode, onError }) {
+  return (
+    <CameraView
+      style={StyleSheet.absoluteFill}
+      facing="back"
+      enableTorch={isTorchOn}
+      barcodeScannerSettings={SCANNER_SETTINGS}
+      onBarcodeScanned={({ data }) => onCode(data)}
+      onMountError={onError}
+    />
+  );
+}
