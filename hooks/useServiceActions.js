@@ -1,0 +1,55 @@
+import { STRINGS } from '../constants/strings.js';
+import { useAdapters } from '../context/AdaptersContext.js';
+import { useSession } from '../context/SessionContext.jsx';
+import { enqueueToast } from '../context/toastStore.js';
+import { listStopEntries } from '../domain/roster.js';
+
+async function reportRefusal(pendingResult) {
+  const result = await pendingResult;
+  const refusal = STRINGS.refusal[result.outcome];
+  if (refusal) enqueueToast(`${refusal.title}. ${refusal.detail}`, { tone: 'error' });
+  return result;
+}
+
+/** Returns the manual actions on `service`. Each reports a refusal or a notice in a toast. */
+export function useServiceActions(service) {
+  const { account } = useSession();
+  const { vibration } = useAdapters();
+
+  async function goToNextStop() {
+    const { currentStop, roster } = service;
+    const pendingEntries = listStopEntries(roster, currentStop).filter(
+      ({ status }) => status === 'pending',
+    );
+    const { outcome } = await reportRefusal(account.moveStop(service.id, 1));
+    if (outcome === 'recorded' && pendingEntries.length > 0) {
+      enqueueToast(STRINGS.run.leftPending(pendingEntries.length, currentStop.name), {
+        topic: 'next-stop',
+      });
+    }
+  }
+
+  async function confirmStudent(studentId) {
+    const result = await reportRefusal(account.confirmStudent(service.id, studentId));
+    if (result.outcome !== 'recorded') return;
+    vibration.playSignal('success');
+    if (result.assignedStopName) {
+      const tone = service.route.type === 'dropoff' ? 'amber' : 'inverse';
+      enqueueToast(STRINGS.common.assignedStop(result.assignedStopName), {
+        tone,
+        topic: 'assigned-stop',
+      });
+    }
+  }
+
+  return {
+    goToNextStop,
+    goToPreviousStop: () => reportRefusal(account.moveStop(service.id, -1)),
+    confirmStudent,
+    markAbsent: (studentId) => reportRefusal(account.markAbsent(service.id, studentId)),
+    undoConfirmation: (confirmationId) =>
+      reportRefusal(account.undoConfirmation(service.id, confirmationId)),
+    startService: () => reportRefusal(account.startService(service.id)),
+    endService: (busChecked) => reportRefusal(account.endService(service.id, { busChecked })),
+  };
+}
