@@ -1,8 +1,8 @@
 import { Camera } from 'expo-camera';
+import { createPermission } from './permission.js';
 import Viewfinder from './Viewfinder.jsx';
 
 export const camera = {
-  hasPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  ...createPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
   Viewfinder,
 };

@@ -1,10 +1,27 @@
-import { Accuracy, requestForegroundPermissionsAsync, watchPositionAsync } from 'expo-location';
+import {
+  Accuracy,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+} from 'expo-location';
+import { createPermission } from './permission.js';
 
-const WATCH_OPTIONS = { accuracy: Accuracy.High, timeInterval: 5000, distanceInterval: 15 };
+const WATCH_OPTIONS = {
+  accuracy: Accuracy.High,
+  timeInterval: 5000,
+  distanceInterval: 15,
+  // With location switched off, Android would show this dialog after each return from the scanner.
+  mayShowUserSettingsDialog: false,
+};
+
+const { requestPermission } = createPermission(
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+);
 
 async function startWatching(onPosition, isStopped) {
-  const { granted } = await requestForegroundPermissionsAsync();
-  if (!granted || isStopped()) return null;
+  const isGranted = await requestPermission();
+  if (!isGranted || isStopped()) return null;
   return watchPositionAsync(WATCH_OPTIONS, ({ coords }) => {
     if (!isStopped()) onPosition({ lat: coords.latitude, lng: coords.longitude });
   });

@@ -30,7 +30,6 @@ export default function RouteMap({ stops, markers, isEnlarged }) {
             isDark={isDark}
             isInteractive={isEnlarged}
             onLoad={() => setHasLoaded(true)}
-            onError={() => setHasLoaded(false)}
           />
         </MapErrorBoundary>
       )}
