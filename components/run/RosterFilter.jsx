@@ -12,13 +12,15 @@ const SCOPE_OPTIONS = [
 export default function RosterFilter({ scope, setScope, setQuery }) {
   return (
     <View style={styles.row}>
-      <SegmentedButtons
-        label={STRINGS.run.filterLabel}
-        options={SCOPE_OPTIONS}
-        value={scope}
-        onChange={setScope}
-        style={styles.scope}
-      />
+      {/* On phones, the segments' percentage widths refer to the parent of their group. */}
+      <View style={styles.scope}>
+        <SegmentedButtons
+          label={STRINGS.run.filterLabel}
+          options={SCOPE_OPTIONS}
+          value={scope}
+          onChange={setScope}
+        />
+      </View>
       <IconButton
         icon="person-search"
         tone="secondary"

@@ -52,6 +52,7 @@ export default function ActionSheet({ label, onClose, children }) {
     >
       <BottomSheetScrollView>
         <View
+          collapsable={false}
           role="dialog"
           aria-label={label}
           onAccessibilityEscape={onClose}

@@ -31,8 +31,10 @@ export default function Dialog({ title, message, action, secondaryAction, onDism
         style={{ backgroundColor: colors.scrim }}
         contentContainerStyle={[styles.scrim, safePadding]}
         bounces={false}
+        keyboardShouldPersistTaps="handled"
       >
         <View
+          collapsable={false}
           onAccessibilityEscape={onDismiss}
           style={[styles.dialog, { backgroundColor: colors.surfaceContainer }]}
         >

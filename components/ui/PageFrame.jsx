@@ -22,7 +22,13 @@ export default function PageFrame({ isTab = false, isCovered = false, footer, ch
       behavior="padding"
       style={[styles.page, { backgroundColor: colors.surface }]}
     >
-      <View role="main" aria-hidden={isCovered} style={[styles.column, safePadding]}>
+      {/* If flattened, a change of aria-hidden would detach and re-attach the native children. */}
+      <View
+        collapsable={false}
+        role="main"
+        aria-hidden={isCovered}
+        style={[styles.column, safePadding]}
+      >
         {children}
         {footer && (
           <View style={[styles.footer, { borderTopColor: colors.outlineVariant }]}>{footer}</View>

@@ -16,7 +16,7 @@ export default function Stepper({
   return (
     <View style={styles.row}>
       <IconButton icon="chevron-left" {...buttonProps} {...previous} />
-      <View aria-live="polite" style={styles.value}>
+      <View collapsable={false} aria-live="polite" style={styles.value}>
         <Typography variant="label" color="onSurfaceVariant" style={styles.text}>
           {caption}
         </Typography>
