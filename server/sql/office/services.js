@@ -35,15 +35,15 @@ export async function markServicesCancelled(client, serviceIds) {
   await client.query(`update services set status = 'cancelled' where id = any($1)`, [serviceIds]);
 }
 
-export async function markServicesRestored(client, serviceIds) {
+export async function markServiceRestored(client, serviceId) {
   await client.query(
     `update services
      set status = case
        when ended_at is not null then 'completed'
        when started_at is not null then 'in_progress'
        else 'scheduled' end
-     where id = any($1)`,
-    [serviceIds],
+     where id = $1`,
+    [serviceId],
   );
 }
 

@@ -80,7 +80,10 @@ const parseTime = memoizeParser((text) => {
   const times = TIME_FORMATS.map((format) =>
     DateTime.fromFormat(compactText, format, { locale: 'en-US', zone: 'utc' }),
   );
-  return times.find((time) => time.isValid)?.toFormat('HH:mm');
+  const time = times.find(({ isValid }) => isValid);
+  // Luxon reads 15:00 AM as 15:00.
+  if (time?.hour >= 12 && /am$/i.test(compactText)) return undefined;
+  return time?.toFormat('HH:mm');
 });
 
 /** Parses a time of day to `HH:mm`. `0.30` is refused: spreadsheets store 07:12 as that fraction. */

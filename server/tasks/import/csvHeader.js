@@ -1,8 +1,8 @@
 import { parse } from 'csv-parse/sync';
-import { HEADER_SEARCH_LINE_COUNT } from './csvText.js';
 import { FileRefusedError } from './faultList.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const HEADER_SEARCH_LINE_COUNT = 50;
 const HEADER_SEARCH_LENGTH = 64 * 1024;
 
 export const PARSE_OPTIONS = {

@@ -2,9 +2,10 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { accessFile } from '../office/arguments.js';
 import { cleanCell } from './cellText.js';
 import { findHeader, normalizeHeading, PARSE_OPTIONS } from './csvHeader.js';
-import { createRowLimitError, MAX_ROW_COUNT, readCsvText } from './csvText.js';
-import { quoteValue } from './faultList.js';
+import { readCsvText } from './csvText.js';
+import { FileRefusedError, quoteValue } from './faultList.js';
 
+const MAX_ROW_COUNT = 1_000_000;
 const PROGRESS_INTERVAL_ROWS = 5000;
 
 function skipLines(text, lineCount) {
@@ -16,6 +17,19 @@ function skipLines(text, lineCount) {
   return text.slice(offset);
 }
 
+// Counts lines, so that an oversized file is refused without being parsed. Lines that contain only
+// delimiters are not counted, because a spreadsheet may append a million of them.
+function checkRowCount(body) {
+  const nonEmptyLinePattern = /[^\s,;|"][^\n]*/g;
+  let lineCount = 0;
+  while (lineCount <= MAX_ROW_COUNT && nonEmptyLinePattern.test(body)) lineCount += 1;
+  if (lineCount > MAX_ROW_COUNT) {
+    throw new FileRefusedError([
+      `It has more than ${MAX_ROW_COUNT.toLocaleString('en-US')} rows. Split it into smaller files.`,
+    ]);
+  }
+}
+
 function countLineBreaks(record) {
   return record.join('').split('\n').length - 1;
 }
@@ -25,13 +39,13 @@ function hasUnclosedQuote(record) {
   return record.some((cell) => cell.startsWith('"') && cell.includes('\n'));
 }
 
-/** Calls `onRecord(cells, line)` for each non-empty record below the header. */
-function forEachRecord(text, header, faults, onRecord) {
+/** Calls `onRecord(cells, line)` for each non-empty record of `body`, the text below the header. */
+function forEachRecord(body, header, faults, onRecord) {
   const addQuoteFault = (line) =>
     faults.add(line, null, 'a quotation mark (") is never closed. Close it or remove it.');
   let lastLine = header.line;
   try {
-    parse(skipLines(text, header.line), {
+    parse(body, {
       ...PARSE_OPTIONS,
       delimiter: header.delimiter,
       on_record(record, { lines }) {
@@ -45,7 +59,8 @@ function forEachRecord(text, header, faults, onRecord) {
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    addQuoteFault(lastLine + 1);
+    const emptyLineCount = skipLines(body, lastLine - header.line).search(/[^\n]/);
+    addQuoteFault(lastLine + emptyLineCount + 1);
   }
 }
 
@@ -91,12 +106,14 @@ function parseRow(cells, line, header, faults) {
 export async function readCsvRows(path, format, { faults, onProgress }) {
   const text = await accessFile(path, readCsvText);
   const header = findHeader(text, format, faults);
+  const body = skipLines(text, header.line);
+  checkRowCount(body);
+
   const rows = [];
-  forEachRecord(text, header, faults, (cells, line) => {
+  forEachRecord(body, header, faults, (cells, line) => {
     const row = isRepeatedHeader(cells, header) ? null : parseRow(cells, line, header, faults);
     if (!row) return;
     rows.push(row);
-    if (rows.length > MAX_ROW_COUNT) throw createRowLimitError();
     if (rows.length % PROGRESS_INTERVAL_ROWS === 0) onProgress(`Reading line ${line}`);
   });
   return { rows, ignoredHeadings: header.ignoredHeadings };

@@ -55,6 +55,7 @@ function buildRoute(id, rows, faults) {
     );
     return { route_id: id, stop_order, name: stop_name, lat, lng, scheduled_time: time };
   });
+  stops.sort((first, second) => first.stop_order - second.stop_order);
   return { id, line, name, type, school_name: school, driver_code, stops };
 }
 

@@ -12,14 +12,18 @@ function getDistanceMeters(first, second) {
   return degrees * METERS_PER_DEGREE;
 }
 
-/** Lists every pair of stops, nearest first; the smaller difference in order breaks a tie. */
+/** Lists every pair of two ordered lists, nearest first; the nearer order breaks a tie. */
 function listPairs(storedStops, fileStops) {
-  const pairs = fileStops.flatMap((fileStop) =>
-    storedStops.map((storedStop) => ({
+  // An inserted stop shifts every later stop_order, so lists of equal length pair by index.
+  const isSameLength = storedStops.length === fileStops.length;
+  const pairs = fileStops.flatMap((fileStop, fileIndex) =>
+    storedStops.map((storedStop, storedIndex) => ({
       fileStop,
       storedStop,
       distance: getDistanceMeters(storedStop, fileStop),
-      orderDifference: Math.abs(storedStop.stop_order - fileStop.stop_order),
+      orderDifference: Math.abs(
+        isSameLength ? storedIndex - fileIndex : storedStop.stop_order - fileStop.stop_order,
+      ),
     })),
   );
   return pairs.sort(
@@ -30,7 +34,7 @@ function listPairs(storedStops, fileStops) {
 
 /**
  * Pairs the stops of one route in a file with its stored stops, so that riders follow their stop.
- * A stop is `{ name, lat, lng, stop_order }`.
+ * A stop is `{ name, lat, lng, stop_order }`, and both lists are sorted by `stop_order`.
  *
  * @returns `{ storedStopsByFileStop, removedStops }`. A file stop that is not in the Map is new.
  */

@@ -1,7 +1,7 @@
 import {
   lockServices,
   markServicesCancelled,
-  markServicesRestored,
+  markServiceRestored,
   selectServiceInProgress,
   updateServiceMonitor,
 } from '../../sql/office/services.js';
@@ -48,11 +48,10 @@ export function restoreServices(pool, selection) {
   return runOfficeTransaction(pool, async (client) => {
     const services = await requireServices(client, selection);
     const cancelledServices = services.filter(({ status }) => status === 'cancelled');
-    for (const service of cancelledServices.filter(({ startedAt }) => startedAt)) {
-      await checkMonitorIsFree(client, service.monitorId, service);
+    for (const service of cancelledServices) {
+      if (service.startedAt) await checkMonitorIsFree(client, service.monitorId, service);
+      await markServiceRestored(client, service.id);
     }
-    const serviceIds = cancelledServices.map(({ id }) => id);
-    await markServicesRestored(client, serviceIds);
     return cancelledServices;
   });
 }
