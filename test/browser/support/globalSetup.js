@@ -1,0 +1,1 @@
+export { exportPreviewBuild as default } from '../../support/previewBuild.js';
