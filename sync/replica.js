@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { loadOpLog } from './store/opLog.js';
+import { collectServiceIds, loadOpLog } from './store/opLog.js';
 import { createSnapshotStore } from './store/snapshotStore.js';
 import { createProjection } from './view/projection.js';
 import { mergeRejections } from './view/rejections.js';
@@ -18,29 +18,9 @@ const EMPTY_SNAPSHOT = {
   metadata: { etag: null, range: null, pulledAt: null, clockOffsetMs: 0 },
 };
 
-function filterServicesWithOps(services, entries) {
-  const serviceIds = new Set(entries.map(({ op }) => op.payload.serviceId));
-  return services.filter((service) => serviceIds.has(service.id));
-}
-
-// An accepted op counts until the next pull, which may list its service again. An accepted void
-// does not, because the log may keep one indefinitely.
-function keepsServiceVisible({ op, status }) {
-  return status === 'unsent' || (status === 'accepted' && op.type !== 'void');
-}
-
 function projectSnapshot(content, entries, deviceId) {
-  const { assignments } = content;
-  const retainedServices = filterServicesWithOps(
-    content.retained.services,
-    entries.filter(keepsServiceVisible),
-  );
-  const retained = extractCollections(content, retainedServices);
-  const projection = createProjection(
-    mergeCollections({ assignments, retained }),
-    mergeRejections(assignments.rejections, entries),
-    deviceId,
-  );
+  const rejections = mergeRejections(content.assignments.rejections, entries);
+  const projection = createProjection(mergeCollections(content), rejections, deviceId);
   entries.forEach(projection.replayEntry);
   return projection;
 }
@@ -76,7 +56,8 @@ export async function loadReplica({ records, createUuid, deviceId, onChange }) {
   }
 
   async function replaceSnapshot(assignments, droppedServices, metadata) {
-    const retainedServices = filterServicesWithOps(droppedServices, opLog.listUnsentEntries());
+    const unsentServiceIds = collectServiceIds(opLog.listUnsentEntries());
+    const retainedServices = droppedServices.filter(({ id }) => unsentServiceIds.has(id));
     const retained = extractCollections(snapshot.content, retainedServices);
     const nextSnapshot = { content: { assignments, retained }, metadata };
     await snapshotStore.saveSnapshot(nextSnapshot);
@@ -92,13 +73,10 @@ export async function loadReplica({ records, createUuid, deviceId, onChange }) {
       await replaceSnapshot(assignments, droppedServices, metadata);
     }
 
-    const hasAcceptedOps = opLog.listEntries().some((entry) => entry.status === 'accepted');
-    try {
-      await opLog.removeSettledOps();
-    } finally {
-      if (hasAcceptedOps || snapshot.content !== previousContent) rebuildProjection();
-      onChange();
-    }
+    // The pull is stored. If this cleanup fails, the next pull repeats it.
+    const removedCount = await opLog.removeSettledOps().catch(() => 0);
+    if (removedCount > 0 || snapshot.content !== previousContent) rebuildProjection();
+    onChange();
   }
 
   /** Stores the result of a pull. `pulledAssignments` is null after a 304. */

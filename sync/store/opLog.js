@@ -18,13 +18,24 @@ function parseSequence(opName) {
   return Number(opName.slice(OP_PREFIX.length));
 }
 
+/** Returns the set of ids of the services that the ops of `entries` belong to. */
+export function collectServiceIds(entries) {
+  return new Set(entries.map(({ op }) => op.payload.serviceId));
+}
+
 function selectEntriesToKeep(entries) {
+  const unsentEntries = entries.filter((entry) => entry.status === 'unsent');
   const rejectedEntries = entries.filter((entry) => entry.status === 'rejected');
+  // A service with unsent ops keeps all its ops. If the server no longer lists it, the snapshot
+  // holds only an older copy, which lacks the accepted ones.
+  const keptServiceIds = collectServiceIds(unsentEntries);
   const keptIds = new Set(rejectedEntries.slice(-MAX_REJECTED_ENTRIES).map(({ op }) => op.id));
   // A void that names a kept rejection is what shows that rejection as undone.
   return entries.filter(
-    ({ op, status }) =>
-      status === 'unsent' || keptIds.has(op.id) || keptIds.has(op.payload.confirmationId),
+    ({ op: { id, payload } }) =>
+      keptServiceIds.has(payload.serviceId) ||
+      keptIds.has(id) ||
+      keptIds.has(payload.confirmationId),
   );
 }
 
@@ -76,19 +87,19 @@ export async function loadOpLog(records) {
     listEntries: () => [...entriesByOpId.values()],
     listUnsentEntries: () => [...unsentByOpId.values()],
 
-    /** Stores `op` durably and returns its entry. */
+    /** Stores `op` durably and returns its entry. Calls must not overlap. */
     async appendOp(op, labels) {
-      lastSequence += 1;
-      const sequence = lastSequence;
-      const name = formatName(OP_PREFIX, sequence);
+      const name = formatName(OP_PREFIX, lastSequence + 1);
       try {
         await records.writeRecord(name, { op, labels });
       } catch (error) {
         // The monitor is told that nothing was saved, so the op must not appear after a restart.
+        // If this removal fails too, the next op overwrites the record.
         await records.removeRecords([name]).catch(() => {});
         throw error;
       }
-      return addEntry(sequence, { op, labels });
+      lastSequence += 1;
+      return addEntry(lastSequence, { op, labels });
     },
 
     /** Records one or more `{ id, reason }` verdicts for unsent ops and returns their entries. */
@@ -100,7 +111,10 @@ export async function loadOpLog(records) {
       return verdicts.map(({ id }) => entriesByOpId.get(id));
     },
 
-    /** Call only after storing a snapshot that was requested after the last `settleOps`. */
+    /**
+     * Resolves to the number of ops removed. Call only after storing a snapshot that was requested
+     * after the last `settleOps`.
+     */
     async removeSettledOps() {
       const entries = [...entriesByOpId.values()];
       const keptIds = new Set(selectEntriesToKeep(entries).map(({ op }) => op.id));
@@ -116,6 +130,7 @@ export async function loadOpLog(records) {
       ]);
       for (const { op } of obsoleteEntries) entriesByOpId.delete(op.id);
       for (const name of obsoleteVerdictNames) verdictsByName.delete(name);
+      return obsoleteEntries.length;
     },
   };
 }
