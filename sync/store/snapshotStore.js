@@ -1,3 +1,5 @@
+import { packJson, unpackJson } from './packedJson.js';
+
 const POINTER_NAME = 'snapshot/pointer';
 const PART_PREFIX = 'snapshot/part/';
 
@@ -30,7 +32,7 @@ export function createSnapshotStore(records, createUuid) {
   }
 
   async function writeParts(content) {
-    const text = JSON.stringify(content);
+    const text = packJson(content);
     const parts = { generation: createUuid(), partCount: Math.ceil(text.length / PART_LENGTH) };
     for (const [index, name] of listPartNames(parts).entries()) {
       await records.writeRecord(name, text.slice(index * PART_LENGTH, (index + 1) * PART_LENGTH));
@@ -49,17 +51,20 @@ export function createSnapshotStore(records, createUuid) {
       if (texts.includes(undefined)) return { snapshot: null, isUnreadable: true };
 
       currentParts = pointer.parts;
-      const snapshot = { content: JSON.parse(texts.join('')), metadata: pointer.metadata };
+      const snapshot = { content: unpackJson(texts.join('')), metadata: pointer.metadata };
       return { snapshot, isUnreadable: false };
     },
 
     async saveSnapshot({ content, metadata }) {
       await removeUnreferencedParts();
-      const parts = await writeParts(content);
-      await records.writeRecord(POINTER_NAME, { parts, metadata });
-      currentParts = parts;
-      // The snapshot is committed. If this cleanup fails, the next save repeats it.
-      await removeUnreferencedParts().catch(() => {});
+      try {
+        const parts = await writeParts(content);
+        await records.writeRecord(POINTER_NAME, { parts, metadata });
+        currentParts = parts;
+      } finally {
+        // After a failure, this frees space that ops need. The next save repeats a failed cleanup.
+        await removeUnreferencedParts().catch(() => {});
+      }
     },
 
     /** Replaces the metadata of the snapshot that was last loaded or saved. */
