@@ -7,11 +7,19 @@ import { deleteSnapshot } from './snapshotStore.js';
 // this record exists.
 const INSTALL_MARKER_NAME = 'install';
 
+async function hasInstallMarker(records) {
+  return (await records.listNames(INSTALL_MARKER_NAME)).length > 0;
+}
+
+async function deleteRecords(adapters, monitorId) {
+  const records = createRecordStore(adapters, monitorId);
+  await records.removeRecords(await records.listNames());
+}
+
 // Without the key, records that an interruption leaves behind cannot be decrypted.
 async function eraseMonitorData(adapters, monitorId) {
   await createCredentialStore(adapters).deleteKey(monitorId);
-  const records = createRecordStore(adapters, monitorId);
-  await records.removeRecords(await records.listNames());
+  await deleteRecords(adapters, monitorId);
 }
 
 /** Stores `session` (`{ monitor, token }`) and creates the monitor's key if there is none. */
@@ -19,7 +27,8 @@ export async function storeSession(adapters, session) {
   const credentials = createCredentialStore(adapters);
   const encryptionKey = await credentials.loadOrCreateKey(session.monitor.id);
   const records = createRecordStore(adapters, session.monitor.id, encryptionKey);
-  await records.writeRecord(INSTALL_MARKER_NAME, {});
+  // Renewing an expired session must succeed on a full disk, or the queue could never be sent.
+  if (!(await hasInstallMarker(records))) await records.writeRecord(INSTALL_MARKER_NAME, {});
   await credentials.saveSession(session);
 }
 
@@ -39,8 +48,7 @@ export async function restoreSession(adapters) {
   } else {
     const encryptionKey = await credentials.loadKey(session.monitor.id);
     const records = createRecordStore(adapters, session.monitor.id);
-    const markerNames = await records.listNames(INSTALL_MARKER_NAME);
-    if (encryptionKey && markerNames.length > 0) return { ...session, encryptionKey };
+    if (encryptionKey && (await hasInstallMarker(records))) return { ...session, encryptionKey };
   }
   await credentials.deleteSession();
   return null;
@@ -48,10 +56,15 @@ export async function restoreSession(adapters) {
 
 async function releaseMonitorData(adapters, monitorId) {
   await deleteSnapshot(createRecordStore(adapters, monitorId));
-  const encryptionKey = await createCredentialStore(adapters).loadKey(monitorId);
+  const credentials = createCredentialStore(adapters);
+  const encryptionKey = await credentials.loadKey(monitorId);
   const opLog = await loadOpLog(createRecordStore(adapters, monitorId, encryptionKey));
   const heldOpCount = opLog.listUnsentEntries().length + opLog.unreadableCount;
-  if (heldOpCount === 0) await eraseMonitorData(adapters, monitorId);
+  if (heldOpCount === 0) {
+    // The key goes last: without it, settled ops left by an interruption would count as held.
+    await deleteRecords(adapters, monitorId);
+    await credentials.deleteKey(monitorId);
+  }
   return heldOpCount;
 }
 
