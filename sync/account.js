@@ -83,6 +83,7 @@ export async function openAccount(adapters, session, { emitEvent, onAccountDisab
     subscribe: changes.subscribe,
     startSync: scheduler.start,
     syncNow: scheduler.syncNow,
+    syncAfterReconnect: scheduler.syncAfterReconnect,
     pushNow: () => scheduler.requestSync({ shouldSkipBackoff: true }),
     searchRoutes: api.searchRoutes,
     requestDeletion: api.requestDeletion,

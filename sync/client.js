@@ -37,7 +37,7 @@ export function createSyncClient(adapters) {
   async function closeAccount() {
     for (const unsubscribe of triggerCleanups) unsubscribe();
     triggerCleanups = [];
-    await state.account?.close();
+    await state.account.close();
   }
 
   async function disableAccount(account) {
@@ -63,7 +63,7 @@ export function createSyncClient(adapters) {
       onAccountDisabled: () => sessionMutex.runExclusive(() => disableAccount(account)),
     });
     triggerCleanups = [
-      adapters.network.subscribeToReconnect(account.syncNow),
+      adapters.network.subscribeToReconnect(account.syncAfterReconnect),
       adapters.appState.subscribeToForeground(account.syncNow),
     ];
     account.startSync();
@@ -80,6 +80,8 @@ export function createSyncClient(adapters) {
   }
 
   async function signIn({ login, password }) {
+    // A new session would overwrite the tombstone of a sign-out that loading has not completed.
+    if (state.phase === 'load_failed') return { outcome: 'storage_error' };
     try {
       const deviceId = await adapters.deviceInfo.getDeviceId();
       const session = await createApiClient(adapters).logIn({ login, password, deviceId });
@@ -129,6 +131,6 @@ export function createSyncClient(adapters) {
      * `confirmedUnsentCount` ops remain unsent after an attempt to send them.
      */
     signOut: (options) => sessionMutex.runExclusive(() => signOut(options)),
-    close: () => sessionMutex.runExclusive(closeAccount),
+    close: () => sessionMutex.runExclusive(() => state.account?.runExclusive(closeAccount)),
   };
 }

@@ -13,6 +13,7 @@ export function createScheduler({ clock, runSync, onChange }) {
   let queueRun = null;
   let failureCode = null;
   let failureCount = 0;
+  let backoffStep = 0;
   let retryTimer = null;
   let intervalTimer = null;
   let isStopped = false;
@@ -20,8 +21,9 @@ export function createScheduler({ clock, runSync, onChange }) {
   function recordResult(failure) {
     failureCode = failure?.code ?? null;
     failureCount = failure ? failureCount + 1 : 0;
+    backoffStep = failure ? backoffStep + 1 : 0;
     if (failure && !isStopped) {
-      retryTimer = clock.setTimeout(syncNow, getRetryDelayMs(failureCount, failure.retryAfterMs));
+      retryTimer = clock.setTimeout(syncNow, getRetryDelayMs(backoffStep, failure.retryAfterMs));
     }
   }
 
@@ -75,6 +77,12 @@ export function createScheduler({ clock, runSync, onChange }) {
     requestSync,
     syncNow,
     getStatus: () => ({ isSyncing: queueRun !== null, failureCode, failureCount }),
+
+    // A new connection is often reported before it carries traffic, so its first sync can fail.
+    syncAfterReconnect() {
+      backoffStep = 0;
+      syncNow();
+    },
 
     start() {
       scheduleInterval();

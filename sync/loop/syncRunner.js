@@ -38,7 +38,10 @@ export function createSyncRunner({ emitEvent, onAccountDisabled, ...dependencies
 
   async function collectFailures(shouldPull) {
     // The queue is held, but pulls continue: only they can report that the account was disabled.
-    if (isSessionExpired) return [await captureFailure(runPull)];
+    if (isSessionExpired) {
+      const pullFailure = await captureFailure(runPull);
+      if (pullFailure) return [pullFailure];
+    }
 
     const rejectedEntries = [];
     const pushFailure = await captureFailure(() =>
