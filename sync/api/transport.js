@@ -10,12 +10,19 @@ function parseJsonOrUndefined(text) {
   }
 }
 
+function toRequestFailure(error) {
+  return error instanceof RequestFailure
+    ? error
+    : new RequestFailure('unreachable', { cause: error });
+}
+
 /** Creates the HTTP layer: JSON requests with a timeout that includes reading the body. */
 export function createTransport({ apiUrl, fetch, clock }) {
   const abortCallbacks = new Set();
   let isClosed = false;
 
   async function fetchReply({ method, path, headers, body }, signal) {
+    const sentAtMs = clock.now();
     const response = await fetch(`${apiUrl}${path}`, {
       method,
       headers: {
@@ -31,6 +38,8 @@ export function createTransport({ apiUrl, fetch, clock }) {
       signal,
     });
     const text = response.status === 304 ? '' : await response.text();
+    // Timers stop while the app is suspended. A reply read hours late would set the clock back.
+    if (clock.now() - sentAtMs > REQUEST_TIMEOUT_MS) throw new RequestFailure('timeout');
     return { status: response.status, headers: response.headers, body: parseJsonOrUndefined(text) };
   }
 
@@ -56,7 +65,7 @@ export function createTransport({ apiUrl, fetch, clock }) {
       abortCallbacks.add(abortRequest);
       fetchReply(request, controller.signal)
         .finally(releaseRequest)
-        .then(resolve, (cause) => reject(new RequestFailure('unreachable', { cause })));
+        .then(resolve, (error) => reject(toRequestFailure(error)));
     });
   }
 
