@@ -28,6 +28,11 @@ function createServiceModels({ services, routes, confirmations }, rejections) {
   return new Map(services.map((service) => [service.id, createModel(service)]));
 }
 
+// A pull can remove a student whose confirm is still queued. The op's label keeps the row's name.
+function buildUnlistedStudent(id, fullName) {
+  return { id, fullName, grade: '', schoolName: '', qrToken: null, active: false, guardians: null };
+}
+
 /**
  * Creates the in-memory state that screens read: `collections` from the server, onto which log
  * entries are then replayed.
@@ -56,10 +61,14 @@ export function createProjection(collections, rejections, deviceId) {
     listServiceViews: () => [...modelsByServiceId.values()].map(getView),
 
     // The op is not judged again: what showed green stays green until the server rejects it.
-    replayEntry({ op, status }) {
+    replayEntry({ op, labels, status }) {
       const model = modelsByServiceId.get(op.payload.serviceId);
       if (!model || rejectedOpIds.has(op.id)) return;
       applyEffects(model.state, computeEffects(model.state, op, deviceId));
+      const { studentId } = op.payload;
+      if (studentId && !studentsById.has(studentId)) {
+        studentsById.set(studentId, buildUnlistedStudent(studentId, labels.studentName));
+      }
       if (status === 'unsent') model.unsentOpsById.set(op.id, op);
       model.lastOp = op;
       model.cachedView = null;
