@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
+import { createTestPhone } from '../support/phone/testPhone.js';
+import { createFaultyNetwork } from './faultyNetwork.js';
+
+function deriveUuid(text) {
+  return hash('md5', text).replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
+
+/**
+ * Wraps a test phone with the behaviour of the person who holds it, and reports to `observer`.
+ * No method waits for its result, so that steps overlap.
+ */
+export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, latenciesMs }) {
+  const { backend, clock, journal, observer } = world;
+  let lastMonitor = firstMonitor;
+  let callCount = 0;
+  let uuidCount = 0;
+  let uuidsSinceLastResult = [];
+  let pendingActionOwners = [];
+  let isSessionChanging = false;
+
+  const network = createFaultyNetwork({
+    backend,
+    clock,
+    onFault: observer.markReached,
+    onServerReply: (path, reply) => observer.observeReply(path, reply, device.account),
+  });
+  const device = createTestPhone({
+    backend: network,
+    clock: clock.forkClock(),
+    deviceId,
+    getLatencyMs: () => latenciesMs[callCount++ % latenciesMs.length],
+    createUuid() {
+      uuidsSinceLastResult.push(deriveUuid(`${deviceId}/${uuidCount++}`));
+      return uuidsSinceLastResult.at(-1);
+    },
+    onKill(key) {
+      observer.observeKill(key);
+      recordInterruption();
+    },
+  });
+
+  const getOwner = (account) => `${deviceId}/${account.monitor.username}`;
+
+  // Actions run in order, so only the oldest pending one can have generated an op id.
+  function recordInterruption() {
+    const [owner] = pendingActionOwners;
+    if (owner) {
+      observer.markReached('killed during an action');
+      for (const id of uuidsSinceLastResult) journal.addInterruptedOp(owner, id);
+    }
+    uuidsSinceLastResult = [];
+    pendingActionOwners = [];
+    isSessionChanging = false;
+  }
+
+  function observeSession(client) {
+    const { account } = client.getState();
+    observer.observeSession(client.getState());
+    if (!account) return;
+    const observeAccount = () => observer.observeAccount(getOwner(account), account.getState());
+    account.subscribe(observeAccount);
+    observeAccount();
+  }
+
+  // The sign-in form and the sign-out dialog are disabled while either is busy.
+  async function changeSession(runChange) {
+    if (isSessionChanging) return;
+    isSessionChanging = true;
+    await runChange(device.client).catch(observer.recordError);
+    isSessionChanging = false;
+  }
+
+  async function signOut(client, shouldConfirmLoss) {
+    const { outcome, unsentCount } = await client.signOut();
+    if (outcome !== 'has_unsent_ops' || !shouldConfirmLoss) return;
+    if (pendingActionOwners.length > 0) return;
+    const lostEntries = journal.confirmLoss(getOwner(device.account));
+    const lostCount = lostEntries.filter(({ isGreen }) => isGreen).length;
+    assert.ok(lostCount <= unsentCount, `Sign-out warned of ${unsentCount} of ${lostCount} ops`);
+    observer.markReached('loss confirmed at sign-out');
+    await client.signOut({ confirmedUnsentCount: unsentCount });
+  }
+
+  return {
+    device,
+    network,
+
+    /** The monitor who is signed in, or else the last one who tried to. */
+    getMonitor: () =>
+      world.district.monitors.find(({ id }) => id === device.account?.monitor.id) ?? lastMonitor,
+
+    restartApp() {
+      recordInterruption();
+      device.restartApp().catch(observer.recordError);
+      const { client } = device;
+      client.subscribe(() => observeSession(client));
+    },
+
+    signIn(monitor) {
+      lastMonitor = monitor;
+      const { username: login, password } = monitor;
+      changeSession((client) => client.signIn({ login, password }));
+    },
+
+    signOut({ shouldConfirmLoss }) {
+      changeSession((client) => signOut(client, shouldConfirmLoss));
+    },
+
+    /** Calls `action(account)` and journals its result. `onRefused` runs unless it showed green. */
+    performAction(action, onRefused) {
+      const { account } = device;
+      const identity = { monitorId: account.monitor.id, deviceId };
+      pendingActionOwners.push(getOwner(account));
+      action(account).then(({ outcome, op }) => {
+        pendingActionOwners.shift();
+        uuidsSinceLastResult = [];
+        if (outcome === 'recorded') journal.addGreenOp(getOwner(account), op, identity);
+        else onRefused?.();
+        if (outcome === 'write_failed') observer.markReached('action refused by a failed write');
+      }, observer.recordError);
+    },
+  };
+}
