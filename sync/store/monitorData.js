@@ -1,5 +1,5 @@
 import { createCredentialStore } from './credentialStore.js';
-import { countStoredOps, loadOpLog } from './opLog.js';
+import { loadOpLog } from './opLog.js';
 import { createRecordStore, listStoredMonitorIds } from './recordStore.js';
 import { deleteSnapshot } from './snapshotStore.js';
 
@@ -54,18 +54,21 @@ export async function restoreSession(adapters) {
   return null;
 }
 
-async function releaseMonitorData(adapters, monitorId) {
-  await deleteSnapshot(createRecordStore(adapters, monitorId));
-  const credentials = createCredentialStore(adapters);
-  const encryptionKey = await credentials.loadKey(monitorId);
+async function countHeldOps(adapters, monitorId) {
+  // Without the key every stored op counts as unreadable, so none is deleted.
+  const encryptionKey = await createCredentialStore(adapters)
+    .loadKey(monitorId)
+    .catch(() => null);
   const opLog = await loadOpLog(createRecordStore(adapters, monitorId, encryptionKey));
-  const heldOpCount = opLog.listUnsentEntries().length + opLog.unreadableCount;
-  if (heldOpCount === 0) {
-    // The key goes last: without it, settled ops left by an interruption would count as held.
-    await deleteRecords(adapters, monitorId);
-    await credentials.deleteKey(monitorId);
-  }
-  return heldOpCount;
+  return opLog.listUnsentEntries().length + opLog.unreadableCount;
+}
+
+async function releaseMonitorData(adapters, monitorId, { hasHeldOps }) {
+  await deleteSnapshot(createRecordStore(adapters, monitorId));
+  if (hasHeldOps) return;
+  // The key goes last: without it, settled ops left by an interruption would count as held.
+  await deleteRecords(adapters, monitorId);
+  await createCredentialStore(adapters).deleteKey(monitorId);
 }
 
 /**
@@ -76,12 +79,10 @@ export async function releaseOtherMonitors(adapters, signedInMonitorId) {
   let heldOpCount = 0;
   for (const monitorId of await listStoredMonitorIds(adapters.storage)) {
     if (monitorId === signedInMonitorId) continue;
-    try {
-      heldOpCount += await releaseMonitorData(adapters, monitorId);
-    } catch {
-      // Another monitor's data must not lock this one out. The next start repeats the release.
-      heldOpCount += await countStoredOps(createRecordStore(adapters, monitorId));
-    }
+    const opCount = await countHeldOps(adapters, monitorId);
+    heldOpCount += opCount;
+    // Another monitor's data must not lock this one out. The next start repeats a failed release.
+    await releaseMonitorData(adapters, monitorId, { hasHeldOps: opCount > 0 }).catch(() => {});
   }
   return heldOpCount;
 }

@@ -39,11 +39,6 @@ function selectEntriesToKeep(entries) {
   );
 }
 
-/** Counts stored ops without decrypting them, whatever their verdict. */
-export async function countStoredOps(records) {
-  return (await records.listNames(OP_PREFIX)).length;
-}
-
 /**
  * Loads the op log. Each op is one immutable record, and each reply's verdicts are another.
  * An entry is `{ sequence, op, labels, status, reason }`, where `status` is `unsent`, `accepted`
@@ -57,7 +52,11 @@ export async function loadOpLog(records) {
 
   const entriesByOpId = new Map();
   const unsentByOpId = new Map();
-  const verdictsByName = new Map();
+  // If a verdict record is unreadable, its ops are sent again and get the same verdicts.
+  const verdictsByName = new Map(
+    verdictNames.map((name, index) => [name, storedVerdicts[index] ?? []]),
+  );
+  const unwrittenVerdictNames = new Set();
   // Unreadable records keep their sequence numbers, so they are never overwritten.
   let lastSequence = opNames.length > 0 ? parseSequence(opNames[opNames.length - 1]) : 0;
 
@@ -68,8 +67,7 @@ export async function loadOpLog(records) {
     return entry;
   }
 
-  function applyVerdicts(name, verdicts) {
-    verdictsByName.set(name, verdicts);
+  function applyVerdicts(verdicts) {
     for (const { id, reason } of verdicts) {
       if (!unsentByOpId.delete(id)) continue;
       const status = reason ? 'rejected' : 'accepted';
@@ -77,9 +75,20 @@ export async function loadOpLog(records) {
     }
   }
 
+  // A failure is safe, because it only makes ops count as unsent after a restart.
+  async function writeVerdicts() {
+    for (const name of unwrittenVerdictNames) {
+      try {
+        if (verdictsByName.has(name)) await records.writeRecord(name, verdictsByName.get(name));
+      } catch {
+        return;
+      }
+      unwrittenVerdictNames.delete(name);
+    }
+  }
+
   storedOps.forEach((record, index) => record && addEntry(parseSequence(opNames[index]), record));
-  // If a verdict record is unreadable, its ops are sent again and get the same verdicts.
-  storedVerdicts.forEach((verdicts, index) => applyVerdicts(verdictNames[index], verdicts ?? []));
+  for (const verdicts of verdictsByName.values()) applyVerdicts(verdicts);
 
   return {
     unreadableCount: storedOps.filter((record) => !record).length,
@@ -105,9 +114,10 @@ export async function loadOpLog(records) {
     /** Records one or more `{ id, reason }` verdicts for unsent ops and returns their entries. */
     async settleOps(verdicts) {
       const name = formatName(VERDICT_PREFIX, entriesByOpId.get(verdicts[0].id).sequence);
-      // Without this record the ops are only sent again after a restart, which is safe.
-      await records.writeRecord(name, verdicts).catch(() => {});
-      applyVerdicts(name, verdicts);
+      verdictsByName.set(name, verdicts);
+      unwrittenVerdictNames.add(name);
+      await writeVerdicts();
+      applyVerdicts(verdicts);
       return verdicts.map(({ id }) => entriesByOpId.get(id));
     },
 
@@ -130,6 +140,7 @@ export async function loadOpLog(records) {
       ]);
       for (const { op } of obsoleteEntries) entriesByOpId.delete(op.id);
       for (const name of obsoleteVerdictNames) verdictsByName.delete(name);
+      await writeVerdicts();
       return obsoleteEntries.length;
     },
   };

@@ -70,6 +70,7 @@ export function createSnapshotStore(records, createUuid) {
     /** Replaces the metadata of the snapshot that was last loaded or saved. */
     async saveMetadata(metadata) {
       await records.writeRecord(POINTER_NAME, { parts: currentParts, metadata });
+      await removeUnreferencedParts().catch(() => {});
     },
   };
 }
