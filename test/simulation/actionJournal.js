@@ -23,7 +23,7 @@ export function createActionJournal() {
 
     /** Records an op whose action showed no result. It may or may not have been stored. */
     addInterruptedOp(owner, id) {
-      entriesByOpId.set(id, { id, owner, isGreen: false });
+      if (!entriesByOpId.has(id)) entriesByOpId.set(id, { id, owner, isGreen: false });
     },
 
     /** Exempts the owner's ops that the server has not judged. Returns their entries. */

@@ -13,11 +13,10 @@ function deriveUuid(text) {
  */
 export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, latenciesMs }) {
   const { backend, clock, journal, observer } = world;
+  const uuids = [];
   let lastMonitor = firstMonitor;
   let callCount = 0;
-  let uuidCount = 0;
-  let uuidsSinceLastResult = [];
-  let pendingActionOwners = [];
+  let pendingActions = [];
   let isSessionChanging = false;
 
   const network = createFaultyNetwork({
@@ -32,8 +31,8 @@ export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, l
     deviceId,
     getLatencyMs: () => latenciesMs[callCount++ % latenciesMs.length],
     createUuid() {
-      uuidsSinceLastResult.push(deriveUuid(`${deviceId}/${uuidCount++}`));
-      return uuidsSinceLastResult.at(-1);
+      uuids.push(deriveUuid(`${deviceId}/${uuids.length}`));
+      return uuids.at(-1);
     },
     onKill(key) {
       observer.observeKill(key);
@@ -45,13 +44,12 @@ export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, l
 
   // Actions run in order, so only the oldest pending one can have generated an op id.
   function recordInterruption() {
-    const [owner] = pendingActionOwners;
-    if (owner) {
+    if (pendingActions.length > 0) {
+      const [{ owner, firstUuidIndex }] = pendingActions;
+      for (const id of uuids.slice(firstUuidIndex)) journal.addInterruptedOp(owner, id);
       observer.markReached('killed during an action');
-      for (const id of uuidsSinceLastResult) journal.addInterruptedOp(owner, id);
     }
-    uuidsSinceLastResult = [];
-    pendingActionOwners = [];
+    pendingActions = [];
     isSessionChanging = false;
   }
 
@@ -75,7 +73,7 @@ export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, l
   async function signOut(client, shouldConfirmLoss) {
     const { outcome, unsentCount } = await client.signOut();
     if (outcome !== 'has_unsent_ops' || !shouldConfirmLoss) return;
-    if (pendingActionOwners.length > 0) return;
+    if (pendingActions.length > 0) return;
     const lostEntries = journal.confirmLoss(getOwner(device.account));
     const lostCount = lostEntries.filter(({ isGreen }) => isGreen).length;
     assert.ok(lostCount <= unsentCount, `Sign-out warned of ${unsentCount} of ${lostCount} ops`);
@@ -112,10 +110,9 @@ export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, l
     performAction(action, onRefused) {
       const { account } = device;
       const identity = { monitorId: account.monitor.id, deviceId };
-      pendingActionOwners.push(getOwner(account));
+      pendingActions.push({ owner: getOwner(account), firstUuidIndex: uuids.length });
       action(account).then(({ outcome, op }) => {
-        pendingActionOwners.shift();
-        uuidsSinceLastResult = [];
+        pendingActions.shift();
         if (outcome === 'recorded') journal.addGreenOp(getOwner(account), op, identity);
         else onRefused?.();
         if (outcome === 'write_failed') observer.markReached('action refused by a failed write');
