@@ -55,21 +55,25 @@ export const routeTypeSchema = z
   .transform((text) => text.toLowerCase().replace(/[\s_\p{Pd}]/gu, ''))
   .pipe(z.enum(['pickup', 'dropoff'], 'must be pickup or drop-off'));
 
-const STOP_ORDER_MESSAGE = `must be a whole number from 1 to ${MAX_STOP_ORDER}`;
-export const stopOrderSchema = z
-  .string()
-  .regex(/^\+?\d+([.,]0{0,2})?$/, STOP_ORDER_MESSAGE)
-  .transform((text) => Number.parseInt(text, 10))
-  .refine((order) => order >= 1 && order <= MAX_STOP_ORDER, STOP_ORDER_MESSAGE);
+/** Parses a number with a decimal point or comma. `message` describes what `isAllowed` accepts. */
+function createNumberSchema(isAllowed, message) {
+  return z.string().transform((text, context) => {
+    const plainText = text.replace(',', '.').replace(/^[−–]/, '-');
+    const number = /^[\d.e+-]+$/i.test(plainText) ? Number(plainText) : NaN;
+    return isAllowed(number) ? number : rejectValue(context, message);
+  });
+}
+
+export const stopOrderSchema = createNumberSchema(
+  (order) => Number.isInteger(order) && order >= 1 && order <= MAX_STOP_ORDER,
+  `must be a whole number from 1 to ${MAX_STOP_ORDER}`,
+);
 
 export function createCoordinateSchema(maxDegrees) {
-  const message = `must be decimal degrees from -${maxDegrees} to ${maxDegrees}, such as 42.3601`;
-  return z
-    .string()
-    .transform((text) => text.replace(',', '.').replace(/^[−–]/, '-'))
-    .pipe(z.string().regex(/^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i, message))
-    .transform(Number)
-    .refine((degrees) => Math.abs(degrees) <= maxDegrees, message);
+  return createNumberSchema(
+    (degrees) => Math.abs(degrees) <= maxDegrees,
+    `must be decimal degrees from -${maxDegrees} to ${maxDegrees}, such as 42.3601`,
+  );
 }
 
 const parseTime = memoizeParser((text) => {
