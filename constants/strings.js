@@ -128,6 +128,7 @@ export const STRINGS = {
     stillInProgress: (routeName) => `${routeName} is still in progress.`,
     openCurrent: 'Go to current service',
     readOnly: 'Read-only: this service is not assigned to you',
+    notDownloaded: 'This service is yours, but it has not been downloaded yet',
     noServiceOnDay: 'No service on this day',
     missing: 'Service not available',
     missingHint: 'It is not assigned to you, or it is not on this phone.',

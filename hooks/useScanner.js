@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAdapters } from '../context/AdaptersContext.js';
 import { useSession } from '../context/SessionContext.jsx';
 import { createReadDebouncer } from '../domain/readDebouncer.js';
@@ -31,24 +31,20 @@ export function useScanner(serviceId) {
 
   useEffect(() => () => clearTimeout(hideTimer.current), []);
 
-  const clearBanners = () => setBanners([]);
+  const handleCode = useCallback(
+    async (code) => {
+      if (debouncer.acceptRead(code, performance.now())) {
+        const result = await account.scanCode(serviceId, code);
+        const banner = { ...describeScanResult(result), code, shownAtMs: performance.now() };
+        setBanners((previous) => addBanner(previous, banner));
+        if (result.op) setLastRecord({ id: result.op.id, student: result.student });
+        vibration.playSignal(banner.signal, { isCameraActive: true });
+      }
+      clearTimeout(hideTimer.current);
+      hideTimer.current = setTimeout(() => setBanners([]), BANNER_DURATION_MS);
+    },
+    [account, debouncer, serviceId, vibration],
+  );
 
-  function restartHideTimer() {
-    clearTimeout(hideTimer.current);
-    hideTimer.current = setTimeout(clearBanners, BANNER_DURATION_MS);
-  }
-
-  async function handleCode(code) {
-    if (debouncer.acceptRead(code, performance.now())) {
-      const result = await account.scanCode(serviceId, code);
-      const banner = { ...describeScanResult(result), code, shownAtMs: performance.now() };
-      setBanners((previous) => addBanner(previous, banner));
-      if (result.outcome === 'recorded')
-        setLastRecord({ id: result.op.id, student: result.student });
-      vibration.playSignal(banner.signal, { isCameraActive: true });
-    }
-    restartHideTimer();
-  }
-
-  return { banners, lastRecord, handleCode, clearBanners };
+  return { banners, lastRecord, handleCode, clearBanners: () => setBanners([]) };
 }

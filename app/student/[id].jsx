@@ -6,13 +6,14 @@ import PageHeader from '../../components/ui/PageHeader.jsx';
 import ScrollPage from '../../components/ui/ScrollPage.jsx';
 import SurfaceCard from '../../components/ui/SurfaceCard.jsx';
 import TitleRow from '../../components/ui/TitleRow.jsx';
+import { decodeStudentParam } from '../../constants/paths.js';
 import { STRINGS } from '../../constants/strings.js';
 import { useHistoryData } from '../../hooks/useHistoryData.js';
 import { formatGrade, formatStudentName } from '../../utils/displayText.js';
 
 export default function StudentContactRoute() {
   const { id } = useLocalSearchParams();
-  const student = useHistoryData().studentsById.get(id);
+  const student = useHistoryData().studentsById.get(decodeStudentParam(id));
   if (!student)
     return <FallbackPage title={STRINGS.contact.missing} detail={STRINGS.contact.missingHint} />;
 

@@ -1,3 +1,4 @@
+import { formatIncompletePhoneNumber } from 'libphonenumber-js/min';
 import { STRINGS } from '../../constants/strings.js';
 import { useExternalLinks } from '../../hooks/useExternalLinks.js';
 import { joinDetails } from '../../utils/displayText.js';
@@ -11,7 +12,11 @@ export default function GuardianCard({ guardian }) {
   const { openCall, openSms } = useExternalLinks();
   return (
     <SurfaceCard>
-      <TitleRow icon="person" title={name} subtitle={joinDetails(relation, phone)} />
+      <TitleRow
+        icon="person"
+        title={name}
+        subtitle={joinDetails(relation, formatIncompletePhoneNumber(phone))}
+      />
       <ButtonRow>
         <PillButton
           icon="call"

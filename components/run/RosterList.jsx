@@ -14,7 +14,7 @@ import RosterFilter from './RosterFilter.jsx';
 import RunHeader from './RunHeader.jsx';
 
 // A taller header, as with large text, scrolls with the list so that the students keep their room.
-const MAX_PINNED_HEIGHT_RATIO = 0.25;
+const MAX_PINNED_HEIGHT_RATIO = 0.3;
 
 function getSyncState({ isUnsent, confirmation }) {
   if (isUnsent) return 'unsent';
@@ -83,5 +83,5 @@ export default function RosterList({ service, notice, onSelect, children }) {
 }
 
 const styles = StyleSheet.create({
-  pinnedHeader: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  pinnedHeader: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
 });

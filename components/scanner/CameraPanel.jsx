@@ -9,7 +9,7 @@ import IconButton from '../ui/IconButton.jsx';
 import StatusChip from '../ui/StatusChip.jsx';
 import ScanReticle from './ScanReticle.jsx';
 
-/** The viewfinder with the stop's progress and the torch on top, and children at the bottom. */
+/** The viewfinder with children on top, and the stop's progress and the torch under the thumb. */
 export default function CameraPanel({ hasCamera, progressLabel, onCode, onError, children }) {
   const { Viewfinder } = useAdapters().camera;
   const { colors } = useAppearance();
@@ -23,6 +23,7 @@ export default function CameraPanel({ hasCamera, progressLabel, onCode, onError,
         <Viewfinder isTorchOn={isTorchOn} onCode={onCode} onError={onError} />
       )}
       <ScanReticle />
+      <View style={styles.banners}>{children}</View>
       <View style={styles.toolbar}>
         <StatusChip
           icon="groups"
@@ -38,7 +39,6 @@ export default function CameraPanel({ hasCamera, progressLabel, onCode, onError,
           onPress={() => setIsTorchOn(!isTorchOn)}
         />
       </View>
-      <View style={styles.banners}>{children}</View>
     </View>
   );
 }

@@ -23,7 +23,7 @@ export default function TabBarItem({ icon, label, alertLabel, isSelected, onPres
         <Icon name={icon} color={color} />
         {alertLabel && <View style={[styles.dot, { backgroundColor: colors.error }]} />}
       </View>
-      <Typography variant="labelSmall" color={color} maxFontSizeMultiplier={2}>
+      <Typography variant="labelSmall" color={color} maxFontSizeMultiplier={1.6}>
         {label}
       </Typography>
     </TouchTarget>

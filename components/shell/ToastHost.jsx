@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     right: SPACE.lg,
     alignItems: 'center',
     gap: SPACE.sm,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
 });

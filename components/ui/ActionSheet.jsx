@@ -37,6 +37,8 @@ export default function ActionSheet({ label, onClose, children }) {
   return (
     <BottomSheet
       enablePanDownToClose
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       // If the sheet were one accessible element, VoiceOver could not reach its buttons.
       accessible={false}
       accessibilityRole={null}

@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     gap: SPACE.md,
     padding: SPACE.xl,
-    paddingBottom: SPACE.md,
+    paddingBottom: SPACE.lg,
     borderRadius: CORNER.sheet,
   },
-  buttons: { gap: SPACE.xs, marginTop: SPACE.sm },
+  buttons: { gap: SPACE.sm, marginTop: SPACE.sm },
 });

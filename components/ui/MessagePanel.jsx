@@ -16,7 +16,7 @@ export default function MessagePanel({ icon, title, detail, children }) {
       <Typography color="onSurfaceVariant" style={styles.text}>
         {detail}
       </Typography>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
@@ -27,8 +27,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.md,
-    paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xl,
   },
-  text: { textAlign: 'center' },
+  text: { maxWidth: 288, textAlign: 'center' },
+  actions: { minWidth: '70%', maxWidth: '100%', gap: SPACE.sm, marginTop: SPACE.sm },
 });

@@ -2,6 +2,9 @@ import { StyleSheet, Text } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext.jsx';
 import { TYPE_SCALE } from '../../theme.js';
 
+// Headings are already large. At full scale a long word would not fit a narrow phone.
+const MAX_FONT_SCALES = { headline: 1.4, title: 1.6 };
+
 /** Text in a `variant` of the type scale, in a palette `color` or in the foreground of a `tone`. */
 export default function Typography({
   variant = 'body',
@@ -13,7 +16,11 @@ export default function Typography({
   const { colors, tones } = useAppearance();
   const textColor = tone ? tones[tone].foreground : colors[color];
   return (
-    <Text style={[styles.text, variantStyles[variant], { color: textColor }, style]} {...props} />
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      style={[styles.text, variantStyles[variant], { color: textColor }, style]}
+      {...props}
+    />
   );
 }
 

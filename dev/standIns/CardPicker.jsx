@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import PillButton from '../../components/ui/PillButton.jsx';
 import Typography from '../../components/ui/Typography.jsx';
@@ -8,41 +8,33 @@ import { SPACE } from '../../theme.js';
 const UNKNOWN_CARD = { fullName: 'A stranger’s card', qrToken: 'not-a-tallybus-token' };
 
 /** Stands in for the viewfinder: each button reports one read of a student's card. */
-export default function CardPicker({ onCode }) {
+function CardPicker({ onCode }) {
   const studentsById = useAccountState((state) => state.studentsById);
-  const onCodeRef = useRef(onCode);
-  useEffect(() => {
-    onCodeRef.current = onCode;
-  });
-
-  // Memoised, so that a scan does not redraw hundreds of buttons that a phone does not have.
-  const buttons = useMemo(() => {
-    const cards = [...studentsById.values(), UNKNOWN_CARD].filter((card) => card.qrToken);
-    return cards.map(({ fullName, qrToken }) => (
-      <PillButton
-        key={qrToken}
-        tone="inverse"
-        icon="qr-code-2"
-        label={fullName}
-        onPress={() => onCodeRef.current(qrToken)}
-      />
-    ));
-  }, [studentsById]);
+  const cards = [...studentsById.values(), UNKNOWN_CARD].filter((card) => card.qrToken);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.picker]}>
-      <Typography variant="label" color="onViewfinder" style={styles.hint}>
-        No webcam: pick a card
-      </Typography>
       <ScrollView style={styles.list} contentContainerStyle={styles.buttons}>
-        {buttons}
+        <Typography variant="label" color="onViewfinder" style={styles.hint}>
+          No webcam: pick a card
+        </Typography>
+        {cards.map(({ fullName, qrToken }) => (
+          <PillButton
+            key={qrToken}
+            tone="inverse"
+            label={fullName}
+            onPress={() => onCode(qrToken)}
+          />
+        ))}
       </ScrollView>
     </View>
   );
 }
 
+export default memo(CardPicker);
+
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  picker: { alignItems: 'center', justifyContent: 'center' },
   hint: { flexShrink: 0, textAlign: 'center' },
   list: { flexGrow: 0, width: '56%', height: '32%' },
   buttons: { gap: SPACE.sm },
