@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildRoster, countRoster } from '../../domain/roster.js';
+import { buildRoster, countRoster, listStopEntries } from '../../domain/roster.js';
 import { applyOps, buildConfirm, buildState } from './builders.js';
 
 function buildRejection(fields, voided = false) {
@@ -41,4 +41,13 @@ test('a later accepted record clears a rejection', () => {
 test('a rejected non-rider is listed but does not change the total', () => {
   const counts = countRoster(buildRoster(buildState(), [buildRejection({ studentId: 'zoe' })]));
   assert.deepEqual([counts.rejected, counts.total], [1, 3]);
+});
+
+test("a stop's list ends with students recorded there from another stop", () => {
+  const state = applyOps(buildState(), [buildConfirm({ stopId: 'stop-2' })]);
+  const entries = listStopEntries(buildRoster(state, []), { id: 'stop-2' });
+  assert.deepEqual(
+    entries.map((entry) => entry.studentId),
+    ['cam', 'ana'],
+  );
 });

@@ -73,6 +73,11 @@ export function createAppDriver(page, previewUrl) {
       await pressDialogButton('Sign out');
     },
 
+    async openRecord(cardText) {
+      await page.getByRole('tab', { name: 'History' }).click();
+      await getRow(cardText).click();
+    },
+
     async syncNow() {
       await page.getByRole('button', { name: /^Sync status/ }).click();
       await pressDialogButton('Sync now');
