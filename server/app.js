@@ -14,6 +14,9 @@ import { createApiTasks } from './tasks/apiTasks.js';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 
+// Up to this size, compressing in one call takes about 2 ms and costs less than a stream.
+const SYNC_COMPRESSION_BYTES = 128 * 1024;
+
 /**
  * Builds the API without listening. The caller owns `pool`.
  *
@@ -45,7 +48,11 @@ export async function buildApp({ pool, tls, timeZone, now = Date.now, logger = f
   });
   addAuthentication(app);
   addRequestParsing(app);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+    syncThreshold: SYNC_COMPRESSION_BYTES,
+  });
 
   addHealthRoute(app);
   addLoginRoute(app);

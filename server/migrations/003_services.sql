@@ -83,7 +83,7 @@ create table confirmations (
   service_id uuid not null references services,
   id uuid not null,
   student_id text not null references students,
-  monitor_id uuid not null references monitors,
+  monitor_id uuid not null,
   stop_id text not null,
   stop_name text,
   kind text not null check (kind in ('boarded', 'dropped', 'absent')),
@@ -98,7 +98,7 @@ create unique index one_active_confirmation_per_student
 
 -- Every judged op. reason is null for an accepted op; type is null for an op of unknown type.
 create table op_ledger (
-  monitor_id uuid not null references monitors,
+  monitor_id uuid not null,
   id uuid not null,
   type text,
   created_at timestamptz(3) not null,
@@ -111,6 +111,21 @@ create table op_ledger (
 create index rejected_ops_by_monitor on op_ledger (monitor_id, created_at) where reason is not null;
 create index rejected_ops_by_service on op_ledger ((payload ->> 'serviceId')) where reason is not null;
 create index void_ops_by_confirmation on op_ledger ((payload ->> 'confirmationId')) where type = 'void';
+
+-- Replaces foreign keys on op_ledger.monitor_id and confirmations.monitor_id, whose per-row checks
+-- take a fifth of the database time of a batch. The API takes the id from a session.
+create function restrict_monitor_with_ops() returns trigger language plpgsql as $$
+begin
+  if new.id is distinct from old.id and exists (select from op_ledger where monitor_id = old.id) then
+    raise foreign_key_violation
+      using message = format('monitor %s is still referenced from table op_ledger', old.id);
+  end if;
+  return null;
+end
+$$;
+
+create trigger restrict_monitor_with_ops after delete or update of id on monitors for each row
+  execute function restrict_monitor_with_ops();
 
 -- voided is true if the same monitor sent a void that names the op, whatever that void's verdict.
 create view rejected_ops as

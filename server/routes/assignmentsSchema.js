@@ -54,14 +54,14 @@ const students = defineObjectArray({
 // Properties that repeat from row to row are adjacent, which makes the compressed reply smaller.
 const confirmations = defineObjectArray({
   id: STRING,
-  studentId: STRING,
-  serviceId: STRING,
+  method: STRING,
   stopId: STRING,
   stopName: NULLABLE_STRING,
   kind: STRING,
-  method: STRING,
   deviceId: NULLABLE_STRING,
   voided: BOOLEAN,
+  studentId: STRING,
+  serviceId: STRING,
   confirmedAt: STRING,
 });
 

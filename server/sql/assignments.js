@@ -35,10 +35,14 @@ export function listServices(client, { monitorId, from, to }) {
   return selectServices(client, [monitorId, from, to]);
 }
 
+// Services of one route are adjacent, so that their stops repeat within gzip's 32 KB window.
 const selectConfirmations = defineStatement(
   'select_listed_confirmations',
-  `select ${CONFIRMATION_COLUMNS} from confirmations where service_id = any ($1)
-   order by service_id, confirmed_at, id`,
+  `select ${CONFIRMATION_COLUMNS}
+   from (select id as service_id, route_id from services where id = any ($1)) as service
+   join confirmations using (service_id)
+   where service_id = any ($1)
+   order by route_id, confirmed_at, id`,
 );
 
 export function listConfirmations(client, serviceIds) {
@@ -75,9 +79,9 @@ const selectSummary = defineStatement(
   'select_assignments_summary',
   `with listed_services as (${LISTED_SERVICES})
    select earliest_date as "earliestDate", md5(concat_ws(';', earliest_date,
-     (select string_agg(concat_ws(':', id, revision, (select xmin from routes where id = route_id)),
-        ',' order by id)
-      from listed_services),
+     (select string_agg(id::text || revision::text, ',' order by id) from listed_services),
+     (select string_agg(xmin::text, ',' order by id)
+      from routes where id = any (array(select route_id from listed_services))),
      (select string_agg(xmin::text, ',' order by id) from students where id = any ($6)),
      (select string_agg(concat(id, type, created_at, payload, reason, voided), ',' order by id)
       from (${LISTED_REJECTIONS}) as rejection))) as fingerprint

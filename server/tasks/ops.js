@@ -7,8 +7,8 @@ import { createBatchQueue } from './batchQueue.js';
 import { collectOpChanges } from './opChanges.js';
 import { loadMonitorStates } from './opStates.js';
 
-const GROUP_CONCURRENCY = 3;
-const MAX_OPS_PER_GROUP = 500;
+const GROUP_CONCURRENCY = 4;
+const MAX_OPS_PER_GROUP = 300;
 
 // A group waits only briefly, so that a row locked in the console delays no other monitor.
 const GROUP_LOCK_TIMEOUT_MS = 100;

@@ -37,6 +37,12 @@ test('the database refuses to delete a row that history refers to', async (t) =>
   }
 });
 
+test('the database refuses to delete a monitor who has ops but no service', async (t) => {
+  const { pool, monitor, otherMonitor } = await createBoardedFixture(t);
+  await pool.query('update services set monitor_id = $1', [otherMonitor.id]);
+  await assert.rejects(pool.query('delete from monitors where id = $1', [monitor.id]), /op_ledger/);
+});
+
 test('deleting stops keeps the confirmations made there', async (t) => {
   const { backend, pool } = await createBoardedFixture(t);
   const expectedConfirmations = await backend.listConfirmations();
