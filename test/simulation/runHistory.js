@@ -75,14 +75,10 @@ export async function runHistory(history, createBackend) {
   const journal = createActionJournal();
   const observer = createObserver(journal);
   const world = { backend, clock, district: DISTRICT, journal, observer };
-  try {
-    world.phones = await startPhones(world, history);
-    for (const step of history.steps) await runStep(world, step);
-    await recoverFromFaults(world);
-    await checkFinalState(world);
-  } finally {
-    await backend.close();
-  }
+  world.phones = await startPhones(world, history);
+  for (const step of history.steps) await runStep(world, step);
+  await recoverFromFaults(world);
+  await checkFinalState(world);
   const greenOpCount = journal.listEntries().filter(({ isGreen }) => isGreen).length;
   return { reachedStates: observer.reachedStates, greenOpCount };
 }

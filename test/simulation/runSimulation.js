@@ -1,14 +1,18 @@
 import fc from 'fast-check';
+import { createFakeBackend } from '../support/fakeBackend.js';
 import { historyArbitrary } from './historyArbitrary.js';
 import { TRACKED_STATES } from './observer.js';
 import { runHistory } from './runHistory.js';
+import { createSharedRealBackend } from './sharedRealBackend.js';
 
 /**
  * Runs `historyCount` histories generated from `seed`, and rejects at the first that breaks an
  * invariant. With `shouldShrink`, that history is first reduced to a minimal one.
  * Resolves to `{ stepCount, greenOpCount, historyCountsByState }`.
  */
-export async function runSimulation({ createBackend, seed, historyCount, shouldShrink = false }) {
+export async function runSimulation({ seed, historyCount, usesRealServer, shouldShrink }) {
+  const realBackend = usesRealServer ? createSharedRealBackend() : null;
+  const createBackend = realBackend?.createBackend ?? createFakeBackend;
   const historyCountsByState = Object.fromEntries(TRACKED_STATES.map((name) => [name, 0]));
   const totals = { stepCount: 0, greenOpCount: 0, historyCountsByState };
   const property = fc.asyncProperty(historyArbitrary, async (history) => {
@@ -17,11 +21,15 @@ export async function runSimulation({ createBackend, seed, historyCount, shouldS
     totals.greenOpCount += greenOpCount;
     for (const stateName of reachedStates) historyCountsByState[stateName] += 1;
   });
-  await fc.assert(property, {
-    seed,
-    numRuns: historyCount,
-    unbiased: true,
-    endOnFailure: !shouldShrink,
-  });
+  try {
+    await fc.assert(property, {
+      seed,
+      numRuns: historyCount,
+      unbiased: true,
+      endOnFailure: !shouldShrink,
+    });
+  } finally {
+    await realBackend?.close();
+  }
   return totals;
 }
