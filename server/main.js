@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { buildApp } from './app.js';
 import { runCommand } from './runCommand.js';
 import { readSetting } from './settings.js';
@@ -17,6 +16,14 @@ async function startListening(app, { host, port }) {
     if (!error.syscall) throw error;
     throw new UserError(`Cannot listen on ${host}:${port} (${error.code}): check HOST and PORT.`);
   }
+}
+
+// The listeners stay registered, because npm forwards a signal that the process also got directly.
+function waitForStopSignal() {
+  return new Promise((resolve) => {
+    process.on('SIGTERM', resolve);
+    process.on('SIGINT', resolve);
+  });
 }
 
 async function closeGracefully(app) {
@@ -40,7 +47,7 @@ await runCommand(async () => {
   try {
     await assertDatabaseMigrated(pool);
     const app = await buildApp({ pool, tls, timeZone, logger: true });
-    const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    const stopSignal = waitForStopSignal();
     await startListening(app, address);
     await stopSignal;
     await closeGracefully(app);
