@@ -36,11 +36,11 @@ function createTableReaders(pool) {
 }
 
 /**
- * Loads `district` into a temporary database and serves it over TLS on 127.0.0.1. The returned
- * `pool` is separate from the server's, like a console connection.
+ * Serves a test `database` over TLS on 127.0.0.1; `close` drops it. The returned `pool` is separate
+ * from the server's, like a console connection.
  */
-export async function createRealBackend({ district, now, timeZone = 'America/New_York', logger }) {
-  const [database, tls] = await Promise.all([createTestDatabase(), generateCertificate()]);
+export async function serveDatabase(database, { now, timeZone = 'America/New_York', logger }) {
+  const tls = await generateCertificate();
   const apiPool = createApiPool(database.url);
   const app = await buildApp({ pool: apiPool, tls, timeZone, now, logger });
   const client = createTlsFetch(tls.cert);
@@ -53,12 +53,6 @@ export async function createRealBackend({ district, now, timeZone = 'America/New
     await database.drop();
   }
 
-  try {
-    await loadDistrict(database.pool, district);
-  } catch (error) {
-    await close();
-    throw error;
-  }
   return {
     apiUrl: await app.listen({ host: '127.0.0.1', port: 0 }),
     fetch: client.fetch,
@@ -69,4 +63,16 @@ export async function createRealBackend({ district, now, timeZone = 'America/New
     databaseUrl: database.url,
     ca: tls.cert,
   };
+}
+
+/** Loads `district` into a temporary database and serves it. Takes the options of `serveDatabase`. */
+export async function createRealBackend({ district, ...options }) {
+  const database = await createTestDatabase();
+  try {
+    await loadDistrict(database.pool, district);
+    return await serveDatabase(database, options);
+  } catch (error) {
+    await database.drop();
+    throw error;
+  }
 }
