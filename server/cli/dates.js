@@ -27,11 +27,19 @@ export function parseDateOption(text) {
   return date;
 }
 
-/** Formats `instant` as `YYYY-MM-DD HH:mm` in `timeZone`, and null as an empty string. */
+// A report formats many instants of the same minute, and a time zone conversion is slow.
+const textsByMinute = new Map();
+
+/** Formats the ISO 8601 `instant` as `YYYY-MM-DD HH:mm` in `timeZone`, and null as ''. */
 export function formatInstant(instant, timeZone) {
-  return instant ? `${getLocalDate(instant, timeZone)} ${getLocalTime(instant, timeZone)}` : '';
+  if (!instant) return '';
+  const key = `${instant.slice(0, 'YYYY-MM-DDTHH:mm'.length)} ${timeZone}`;
+  if (!textsByMinute.has(key)) {
+    textsByMinute.set(key, `${getLocalDate(instant, timeZone)} ${getLocalTime(instant, timeZone)}`);
+  }
+  return textsByMinute.get(key);
 }
 
-export function formatLastSync(monitor, timeZone) {
-  return formatInstant(monitor.lastSyncAt, timeZone) || 'never';
+export function formatLastSync({ lastSyncAt }, timeZone) {
+  return formatInstant(lastSyncAt, timeZone) || 'never';
 }

@@ -9,7 +9,6 @@ import { buildReportRows, REPORT_COLUMNS } from './reportRows.js';
 
 async function writeRows(rows, options) {
   const text = stringify(rows, {
-    columns: REPORT_COLUMNS,
     escape_formulas: true,
     cast: { string: escapeControlCharacters },
     ...options,
@@ -22,7 +21,7 @@ async function runReport({ date, bom }) {
   const day = { date: parseDateOption(date), timeZone: readSetting('TIME_ZONE') };
   let serviceCount = 0;
   await runWithDatabase(async (pool) => {
-    await writeRows([], { header: true, bom });
+    await writeRows([REPORT_COLUMNS], { bom });
     await readDayReport(pool, day, async (roster) => {
       await writeRows(buildReportRows(roster, day));
       serviceCount += 1;
