@@ -94,6 +94,8 @@ export async function saveStagedServices(client) {
        and not ${IS_PROTECTED}
        and (services.monitor_id, services.vehicle_label) <> (staged.monitor_id, staged.vehicle)`,
   );
+  // At the default cost, each foreign key check scans a table of a few hundred monitors in full.
+  await client.query('set local random_page_cost = 1');
   const inserted = await client.query(
     `insert into services (route_id, date, monitor_id, regular_monitor_id, vehicle_label)
      select route_id, date, monitor_id, monitor_id, vehicle from staged_services order by date
