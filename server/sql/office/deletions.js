@@ -13,7 +13,7 @@ const BLANKING_STATEMENTS = [
 export async function selectDeletionRequests(client) {
   const { rows } = await client.query(
     `select deletion_requests.id, status, created_at as "createdAt", monitor_id as "monitorId",
-       username, full_name as "fullName", last_sync_at as "lastSyncAt"
+       username, email, full_name as "fullName", last_sync_at as "lastSyncAt"
      from deletion_requests
      join monitors on monitors.id = monitor_id
      join auth_users on auth_users.id = auth_user_id

@@ -3,6 +3,7 @@ import { selectOpenServices } from '../../sql/office/services.js';
 import { runOfficeTransaction } from '../../sql/office/transactions.js';
 import { UserError } from '../../userError.js';
 import { quoteValue } from '../import/faultList.js';
+import { clearLoginFailures } from './monitors.js';
 
 export function listDeletionRequests(pool) {
   return selectDeletionRequests(pool);
@@ -21,6 +22,7 @@ export function completeDeletionRequest(pool, requestId, today) {
         `No open request has the id ${quoteValue(requestId)}. See "deletions list".`,
       );
     }
+    await clearLoginFailures(client, request);
     await blankMonitor(client, request.monitorId);
     return selectOpenServices(client, request.monitorId, today);
   });

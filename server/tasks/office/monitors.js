@@ -46,12 +46,16 @@ export async function addMonitor(pool, { username, fullName, email, phone, phone
   }
 }
 
+/** Deletes the failed logins that are counted under the account's username and e-mail address. */
+export async function clearLoginFailures(client, { username, email }) {
+  for (const login of [username, email].filter(Boolean)) await resetLoginThrottle(client, login);
+}
+
 /** Generates and returns a new password, ends all sessions and lifts any login throttling. */
 export function resetPassword(pool, username) {
   return runOfficeTransaction(pool, async (client) => {
     const monitor = await requireMonitor(client, username);
-    await resetLoginThrottle(client, monitor.username);
-    if (monitor.email) await resetLoginThrottle(client, monitor.email);
+    await clearLoginFailures(client, monitor);
     return replacePassword(client, monitor.id);
   });
 }
