@@ -6,15 +6,8 @@ import globals from 'globals';
 
 const UI_DIRECTORIES = ['app', 'components', 'constants', 'context', 'hooks', 'utils'];
 const TOOLING_DIRECTORIES = ['bench', 'dev', 'test'];
-const ALL_DIRECTORIES = [
-  ...UI_DIRECTORIES,
-  ...TOOLING_DIRECTORIES,
-  'config',
-  'device',
-  'domain',
-  'server',
-  'sync',
-];
+const PHONE_DIRECTORIES = [...UI_DIRECTORIES, 'config', 'device', 'domain', 'sync'];
+const ALL_DIRECTORIES = [...PHONE_DIRECTORIES, ...TOOLING_DIRECTORIES, 'server'];
 
 const NATIVE_MODULES = [
   '@react-native-async-storage/*',
@@ -30,6 +23,73 @@ const NATIVE_MODULES = [
   'expo-secure-store',
   'react-native-device-info',
 ];
+
+// Tests run on V8, so only lint can tell that Hermes, the engine on phones, lacks something.
+const HERMES_MESSAGE = 'Not guaranteed on Hermes.';
+
+// The browser and Node globals that Hermes, React Native or Expo provides.
+const PHONE_GLOBALS = [
+  'AbortController',
+  'cancelAnimationFrame',
+  'clearInterval',
+  'clearTimeout',
+  'console',
+  'performance',
+  'process',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'require',
+  'setInterval',
+  'setTimeout',
+  'structuredClone',
+  'TextDecoder',
+  'TextEncoder',
+  'URL',
+  'URLSearchParams',
+];
+
+const UNSUPPORTED_PROPERTIES = [
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'process', allowProperties: ['env'] },
+  { object: 'Promise', allowProperties: ['all', 'allSettled', 'race', 'reject', 'resolve'] },
+  { object: 'RegExp', property: 'escape' },
+  ...[
+    'toSorted',
+    'union',
+    'intersection',
+    'difference',
+    'symmetricDifference',
+    'isSubsetOf',
+    'isSupersetOf',
+    'isDisjointFrom',
+    'isWellFormed',
+    'toWellFormed',
+    'fromBase64',
+    'toBase64',
+  ].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...[...Object.keys({ ...globals.browser, ...globals.node }), 'globalThis', 'Iterator']
+      .filter((name) => !PHONE_GLOBALS.includes(name))
+      .map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
+  'no-restricted-syntax': [
+    'error',
+    {
+      // An iterator helper, such as `map.values().filter()`.
+      selector:
+        'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+      message: `${HERMES_MESSAGE} Spread the iterator into an array.`,
+    },
+  ],
+};
 
 /** Builds an import zone in which `target` may import only itself and `allowedDirectories`. */
 function allowImports(target, allowedDirectories) {
@@ -85,11 +145,16 @@ export default defineConfig([
   },
   { files: ['test/native/**'], languageOptions: { globals: globals.jest } },
   {
+    files: ['index.js', 'theme.js', ...PHONE_DIRECTORIES.map((directory) => `${directory}/**`)],
+    rules: HERMES_RULES,
+  },
+  {
     files: ['domain/**'],
     rules: {
       ...restrictPackages({ regex: '^(?!\\.|zod$)', message: 'domain/ may import only zod.' }),
       'no-restricted-properties': [
         'error',
+        ...UNSUPPORTED_PROPERTIES,
         { object: 'Date', property: 'now', message: 'Pass the time as an argument.' },
       ],
     },

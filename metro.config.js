@@ -2,6 +2,11 @@ import { getDefaultConfig } from 'expo/metro-config.js';
 import { readAppSettings } from './config/settings.js';
 
 // Every phone build loads this file, so an invalid setting fails the build instead of the launch.
-readAppSettings();
+const settings = readAppSettings();
 
-export default getDefaultConfig(import.meta.dirname);
+const config = getDefaultConfig(import.meta.dirname);
+
+// Metro caches files with the settings inlined, so a build could get an earlier build's server.
+config.cacheVersion = JSON.stringify(settings);
+
+export default config;
