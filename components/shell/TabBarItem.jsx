@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext.jsx';
 import { CORNER, SIZE, SPACE } from '../../theme.js';
 import Icon from '../ui/Icon.jsx';
 import TouchTarget from '../ui/TouchTarget.jsx';
 import Typography from '../ui/Typography.jsx';
+
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** One tab. With `alertLabel`, it shows a dot and uses that text as its accessible name. */
 export default function TabBarItem({ icon, label, alertLabel, isSelected, onPress }) {
@@ -13,7 +16,7 @@ export default function TabBarItem({ icon, label, alertLabel, isSelected, onPres
 
   return (
     <TouchTarget
-      role="tab"
+      role={TAB_ROLE}
       aria-label={alertLabel ?? label}
       aria-selected={isSelected}
       onPress={onPress}

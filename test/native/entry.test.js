@@ -6,6 +6,7 @@ import {
   launchToToday,
   pressButton,
   pressControl,
+  pressTab,
   submitCredentials,
 } from './support/appSteps.js';
 import { monitor, route, service, student } from './support/fixtures.js';
@@ -42,7 +43,7 @@ test('the splash screen gives way to the sign-in form', async () => {
 
 test('Settings shows the native version and build number', async () => {
   await launchToToday();
-  await pressControl('tab', STRINGS.tabs.settings);
+  await pressTab(STRINGS.tabs.settings);
 
   expect(screen.getByText('1.2.3 (45)')).toBeOnTheScreen();
 });

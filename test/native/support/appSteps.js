@@ -1,6 +1,6 @@
 import { fireEvent, renderAsync, screen, within } from '@testing-library/react-native';
 import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { STRINGS } from '../../../constants/strings.js';
 import { phone } from '../mocks/phone.js';
 import { monitor, route, service } from './fixtures.js';
@@ -46,6 +46,10 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+export function pressTab(name) {
+  return pressControl(Platform.select({ ios: 'button', android: 'tab' }), name);
+}
+
 export async function submitCredentials({ username, password }) {
   fireEvent.changeText(screen.getByLabelText(STRINGS.signIn.loginLabel), username);
   fireEvent.changeText(screen.getByLabelText(STRINGS.signIn.passwordLabel), password);
@@ -76,7 +80,7 @@ async function pressAndConfirm(name) {
 
 export async function signOutFromActiveService() {
   await pressButton(STRINGS.common.back);
-  await pressControl('tab', STRINGS.tabs.settings);
+  await pressTab(STRINGS.tabs.settings);
   await pressAndConfirm(STRINGS.settings.signOut);
 }
 
