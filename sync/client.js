@@ -87,8 +87,12 @@ export function createSyncClient(adapters) {
       const session = await createApiClient(adapters).logIn({ login, password, deviceId });
       await storeSession(adapters, session);
     } catch (error) {
-      if (!(error instanceof RequestFailure)) return { outcome: 'storage_error' };
-      return { outcome: error.code, retryAfterMs: error.retryAfterMs };
+      if (error instanceof RequestFailure) {
+        return { outcome: error.code, retryAfterMs: error.retryAfterMs };
+      }
+      // The new session may or may not be stored; reloading finds out.
+      await reloadFromStorage();
+      return { outcome: 'storage_error' };
     }
     await reloadFromStorage();
     return { outcome: state.account ? 'signed_in' : 'storage_error' };
@@ -98,12 +102,13 @@ export function createSyncClient(adapters) {
   async function endSession(account, confirmedUnsentCount) {
     const { unsentCount } = account.getState();
     if (unsentCount > confirmedUnsentCount) return { outcome: 'has_unsent_ops', unsentCount };
+    // Closed first: even a write that reports failure may store the tombstone, which erases ops.
+    await closeAccount();
     try {
       await markSignedOut(adapters, account.monitor.id);
     } catch {
       return { outcome: 'storage_error' };
     }
-    await closeAccount();
     return { outcome: 'signed_out' };
   }
 

@@ -21,8 +21,8 @@ export function createActionJournal() {
       entriesByOpId.set(op.id, { id: op.id, owner, isGreen: true, op, monitorId, deviceId });
     },
 
-    /** Records an op whose action showed no result. It may or may not have been stored. */
-    addInterruptedOp(owner, id) {
+    /** Records an op that did not show green but may have been stored. */
+    addIndeterminateOp(owner, id) {
       if (!entriesByOpId.has(id)) entriesByOpId.set(id, { id, owner, isGreen: false });
     },
 

@@ -28,6 +28,7 @@ const STEP_TYPES = {
   endService: [3, {}],
   signIn: [5, { monitorIndex: zeroOrOne }],
   signOut: [3, { shouldConfirmLoss: fc.boolean() }],
+  scanDuringFailingSignOut: [1, { studentIndex: index, isApplied: fc.boolean() }],
   enterForeground: [8, {}],
   disconnectNetwork: [4, {}],
   connectNetwork: [6, { isReported: fc.boolean() }],

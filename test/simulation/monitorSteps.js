@@ -53,5 +53,11 @@ export const MONITOR_STEPS = {
   }),
   signIn: ({ monitorIndex }, phone, { district }) => phone.signIn(district.monitors[monitorIndex]),
   signOut: (step, phone) => phone.signOut(step),
+  async scanDuringFailingSignOut(step, phone, world) {
+    phone.device.writeFaults.failWrites({ keyPattern: /session/, isApplied: step.isApplied });
+    phone.signOut({ shouldConfirmLoss: false });
+    await world.clock.advanceTime(0);
+    if (phone.device.account) MONITOR_STEPS.scanCard(step, phone, world);
+  },
   enterForeground: (step, { device }) => device.enterForeground(),
 };

@@ -42,11 +42,22 @@ export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, l
 
   const getOwner = (account) => `${deviceId}/${account.monitor.username}`;
 
+  function markIndeterminate({ owner, firstUuidIndex }) {
+    for (const id of uuids.slice(firstUuidIndex)) journal.addIndeterminateOp(owner, id);
+  }
+
+  // True if storage applied a write that it reported as failed, and then refused its removal.
+  function hasLeftOpOnDisk({ firstWriteIndex }) {
+    const entries = device.disk.getEntries();
+    return device.disk.writeLog
+      .slice(firstWriteIndex)
+      .some(({ key, value }) => key.includes('/op/') && value && entries[key] === value);
+  }
+
   // Actions run in order, so only the oldest pending one can have generated an op id.
   function recordInterruption() {
     if (pendingActions.length > 0) {
-      const [{ owner, firstUuidIndex }] = pendingActions;
-      for (const id of uuids.slice(firstUuidIndex)) journal.addInterruptedOp(owner, id);
+      markIndeterminate(pendingActions[0]);
       observer.markReached('killed during an action');
     }
     pendingActions = [];
@@ -110,12 +121,18 @@ export function createSimulatedPhone(world, { deviceId, monitor: firstMonitor, l
     performAction(action, onRefused) {
       const { account } = device;
       const identity = { monitorId: account.monitor.id, deviceId };
-      pendingActions.push({ owner: getOwner(account), firstUuidIndex: uuids.length });
+      pendingActions.push({
+        owner: getOwner(account),
+        firstUuidIndex: uuids.length,
+        firstWriteIndex: device.disk.writeLog.length,
+      });
       action(account).then(({ outcome, op }) => {
-        pendingActions.shift();
+        const pendingAction = pendingActions.shift();
         if (outcome === 'recorded') journal.addGreenOp(getOwner(account), op, identity);
         else onRefused?.();
-        if (outcome === 'write_failed') observer.markReached('action refused by a failed write');
+        if (outcome !== 'write_failed') return;
+        observer.markReached('action refused by a failed write');
+        if (hasLeftOpOnDisk(pendingAction)) markIndeterminate(pendingAction);
       }, observer.recordError);
     },
   };

@@ -60,3 +60,12 @@ test("a failed deletion of the first monitor's data reports no accepted op as he
   assert.equal((await signIn(otherMonitor)).outcome, 'signed_in');
   assert.equal(phone.client.getState().heldOpCount, 0);
 });
+
+test('after a failed session write, a restart does not change who is signed in', async () => {
+  const { phone, otherMonitor, signIn, restartApp } = await createRunningFixture();
+  phone.writeFaults.failWrites({ keyPattern: /session/, isApplied: true });
+  await signIn(otherMonitor);
+  const { monitor } = phone.account;
+  await restartApp();
+  assert.deepEqual(phone.account.monitor, monitor);
+});

@@ -55,6 +55,19 @@ test('a sign-out that cannot be stored leaves the monitor signed in', async () =
   assert.equal(getState().unsentCount, 2);
 });
 
+test('a scan is refused after a sign-out whose write was applied but reported failure', async () => {
+  const { phone, students, scanCard, signOut } = await createRunningFixture();
+  const sessionWrite = { keyPattern: /session/, isApplied: true };
+  const resumeWrites = phone.writeFaults.suspendWrites(sessionWrite);
+  signOut();
+  await flushPromises();
+
+  const scanning = scanCard(students[0]);
+  resumeWrites(new Error('Injected keychain failure'));
+
+  assert.equal((await scanning).outcome, 'write_failed');
+});
+
 test('nobody can sign in until a failed deletion has been completed', async () => {
   const { phone, signIn, signOut } = await createRunningFixture();
   phone.writeFaults.failWrites({ keyPattern: SNAPSHOT_KEYS });

@@ -33,11 +33,11 @@ export function createWriteFaults({ onKill = () => {} } = {}) {
       addFault(options, (key) => new Promise(() => onKill(key)));
     },
 
-    /** Suspends the selected writes. Returns the function that resumes them. */
+    /** Suspends the selected writes. Returns `resumeWrites(error)`; with `error`, they fail. */
     suspendWrites(options) {
       let resumeWrites;
       const resumed = new Promise((resolve) => (resumeWrites = resolve));
-      addFault(options, () => resumed);
+      addFault(options, () => resumed.then((error) => error && Promise.reject(error)));
       return resumeWrites;
     },
 
