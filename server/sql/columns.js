@@ -1,5 +1,5 @@
 /** Returns SQL that formats a timestamptz column as `Date#toISOString` does, also inside JSON. */
-function formatInstantColumn(columnName) {
+export function formatInstantColumn(columnName) {
   return `to_char(${columnName} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 

@@ -1,6 +1,6 @@
 import { CONFIRMATION_COLUMNS, SERVICE_COLUMNS } from './columns.js';
 import { runTransaction } from './pool.js';
-import { defineStatement } from './statement.js';
+import { defineStatement, toJsonArray } from './statement.js';
 
 const CANONICAL_UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -41,25 +41,24 @@ export async function lockMonitorsAndServices(client, monitorIds, serviceIds) {
   return ids;
 }
 
+const NAMED_SERVICES = `select ${SERVICE_COLUMNS} from services where id = any ($2)`;
+
+const STORED_VERDICTS = `
+  select monitor_id as "monitorId", id, reason
+  from unnest($3::uuid[], $4::uuid[]) as op (monitor_id, id) join op_ledger using (monitor_id, id)`;
+
+const NAMED_CONFIRMATIONS = `
+  select ${CONFIRMATION_COLUMNS} from confirmations
+  where service_id = any ($2)
+    and (student_id in (select unnest($5::text[])) or id in (select unnest($4 || $6::uuid[])))`;
+
 const selectOpContext = defineStatement(
   'select_op_context',
-  `select
-     (select coalesce(json_agg(service), '[]') from (
-        select ${SERVICE_COLUMNS} from services where id = any ($2)
-      ) as service) as services,
-     (select coalesce(json_object_agg(monitor_id, id), '{}')
-      from services where monitor_id = any ($1) and status = 'in_progress'
-     ) as "activeServiceIdsByMonitorId",
-     (select coalesce(json_agg(verdict), '[]') from (
-        select monitor_id as "monitorId", id, reason
-        from unnest($3::uuid[], $4::uuid[]) as op (monitor_id, id)
-        join op_ledger using (monitor_id, id)
-      ) as verdict) as verdicts,
-     (select coalesce(json_agg(confirmation), '[]') from (
-        select ${CONFIRMATION_COLUMNS} from confirmations
-        where service_id = any ($2)
-          and (student_id in (select unnest($5::text[])) or id in (select unnest($4 || $6::uuid[])))
-      ) as confirmation) as confirmations`,
+  `select ${toJsonArray(NAMED_SERVICES)} as services,
+     ${toJsonArray(STORED_VERDICTS)} as verdicts,
+     ${toJsonArray(NAMED_CONFIRMATIONS)} as confirmations,
+     coalesce(json_object_agg(monitor_id, id), '{}') as "activeServiceIdsByMonitorId"
+   from services where monitor_id = any ($1) and status = 'in_progress'`,
 );
 
 /**

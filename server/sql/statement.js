@@ -5,3 +5,8 @@
 export function defineStatement(name, text) {
   return async (client, values) => (await client.query({ name, text, values })).rows;
 }
+
+/** Returns an SQL expression for the rows of `query`, in order, as a JSON array of objects. */
+export function toJsonArray(query) {
+  return `array_to_json(array(select element from (${query}) as element))`;
+}

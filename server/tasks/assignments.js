@@ -1,12 +1,20 @@
 import { hash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
+import pLimit from 'p-limit';
 import { getContactRange, getLocalDate } from '../../domain/calendar.js';
-import { readSummary, runSnapshotTransaction } from '../sql/assignments.js';
+import { runSnapshotTransaction } from '../sql/assignments.js';
+import { readSummaries } from '../sql/assignmentSummaries.js';
+import { createBatchQueue } from './batchQueue.js';
 import { isRangeWithin, readSnapshot } from './snapshot.js';
 
 const MAX_CACHED_VALIDATORS = 20_000;
 const MAX_CACHED_STUDENT_IDS = 1_000_000;
+const SUMMARY_CONCURRENCY = 2;
+const MAX_SUMMARIES_PER_QUERY = 100;
+
+// Leaves connections for ops when a whole fleet pulls at once, and bounds the memory in use.
+const SNAPSHOT_CONCURRENCY = 4;
 
 // Weak, because replies with the same tag differ in serverTime and in content encoding.
 function computeEtag(body) {
@@ -20,15 +28,20 @@ export function createAssignmentTasks({ pool, routeCache, timeZone, now }) {
     maxSize: MAX_CACHED_STUDENT_IDS,
     sizeCalculation: ({ studentIds }) => studentIds.length + 1,
   });
+  const readSummary = createBatchQueue((scopes) => readSummaries(pool, scopes), {
+    concurrency: SUMMARY_CONCURRENCY,
+    maxBatchSize: MAX_SUMMARIES_PER_QUERY,
+  });
+  const limitSnapshots = pLimit(SNAPSHOT_CONCURRENCY);
 
   function buildScope(monitorId, { from, to }) {
-    const startInstant = DateTime.fromISO(from, { zone: timeZone }).toJSDate();
-    const endInstant = DateTime.fromISO(to, { zone: timeZone }).endOf('day').toJSDate();
+    const startInstant = DateTime.fromISO(from, { zone: timeZone }).toISO();
+    const endInstant = DateTime.fromISO(to, { zone: timeZone }).endOf('day').toISO();
     return { monitorId, from, to, startInstant, endInstant };
   }
 
   async function isValidatorCurrent({ scope, studentIds, fingerprint }) {
-    const summary = await readSummary(pool, scope, studentIds);
+    const summary = await readSummary({ ...scope, studentIds });
     return summary.fingerprint === fingerprint;
   }
 
@@ -49,8 +62,10 @@ export function createAssignmentTasks({ pool, routeCache, timeZone, now }) {
     }
 
     const scope = validator?.scope ?? buildScope(monitorId, range);
-    const { snapshot, fingerprint, studentIds } = await runSnapshotTransaction(pool, (client) =>
-      readSnapshot(client, routeCache, { scope, contactRange }),
+    const { snapshot, fingerprint, studentIds } = await limitSnapshots(() =>
+      runSnapshotTransaction(pool, (client) =>
+        readSnapshot(client, routeCache, { scope, contactRange }),
+      ),
     );
     const body = { timeZone, ...snapshot };
     const etag = computeEtag(body);

@@ -1,11 +1,6 @@
 import { isDateInRange } from '../../domain/calendar.js';
-import {
-  listConfirmations,
-  listRejections,
-  listServices,
-  listStudents,
-  readSummary,
-} from '../sql/assignments.js';
+import { listConfirmations, listServices, listStudents } from '../sql/assignments.js';
+import { readSummaries } from '../sql/assignmentSummaries.js';
 
 export function isRangeWithin(innerRange, outerRange) {
   return isDateInRange(innerRange.from, outerRange) && isDateInRange(innerRange.to, outerRange);
@@ -44,8 +39,8 @@ export async function readSnapshot(client, routeCache, { scope, contactRange }) 
       ? student
       : { ...student, qrToken: null, guardians: null },
   );
-  const rejections = await listRejections(client, scope);
-  const { earliestDate, fingerprint } = await readSummary(client, scope, studentIds);
+  const [summary] = await readSummaries(client, [{ ...scope, studentIds }]);
+  const { earliestDate, rejections, fingerprint } = summary;
 
   const { services, routes, confirmations } = listed;
   const snapshot = { earliestDate, services, routes, students, confirmations, rejections };
