@@ -5,7 +5,7 @@ import { readSetting } from '../settings.js';
 import { accessFile } from '../tasks/office/arguments.js';
 import { readDayReport } from '../tasks/office/dayRosters.js';
 import { createDateOption, parseDateOption } from './dates.js';
-import { runWithDatabase } from './environment.js';
+import { resolveUserPath, runWithDatabase } from './environment.js';
 import { escapeControlCharacters, printNote, showProgress } from './output.js';
 import { buildReportRows, REPORT_COLUMNS } from './reportRows.js';
 
