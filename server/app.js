@@ -6,6 +6,7 @@ import { addDeletionRequestRoute } from './routes/deletionRequests.js';
 import { addHealthRoute } from './routes/health.js';
 import { addAuthentication } from './routes/http/authentication.js';
 import { rejectUnknownRoute, sendClientError, sendError } from './routes/http/errors.js';
+import { limitIdleConnections } from './routes/http/keepAlive.js';
 import { addRequestParsing } from './routes/http/requestParsing.js';
 import { addLoginRoute } from './routes/login.js';
 import { addOpsRoute } from './routes/ops.js';
@@ -13,6 +14,9 @@ import { addRouteSearchRoute } from './routes/routeSearch.js';
 import { createApiTasks } from './tasks/apiTasks.js';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+
+// Each open TLS connection takes about 60 KB of memory.
+const LONG_LIVED_CONNECTION_LIMIT = 1000;
 
 // Up to this size, compressing in one call takes about 2 ms and costs less than a stream.
 const SYNC_COMPRESSION_BYTES = 128 * 1024;
@@ -38,6 +42,7 @@ export async function buildApp({ pool, tls, timeZone, now = Date.now, logger = f
   });
   // Node's built-in replies to an unknown Expect header or a missing Host lack Cache-Control.
   app.server.on('checkExpectation', app.routing);
+  limitIdleConnections(app.server, LONG_LIVED_CONNECTION_LIMIT);
 
   app.decorate('tasks', createApiTasks({ pool, timeZone, now }));
   app.setErrorHandler(sendError);
