@@ -1,5 +1,5 @@
 function formatCount(count, noun) {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 const NOTHING_RECORDED = 'Nothing was recorded.';
@@ -79,7 +79,7 @@ export const STRINGS = {
   },
   sync: {
     allSent: 'All sent',
-    unsent: (count) => `${count.toLocaleString('en-US')} unsent`,
+    unsent: (count) => `${count} unsent`,
     notSentYet: 'Not sent yet',
     sent: 'Sent',
     badgeLabel: (status) => `Sync status: ${status}`,
@@ -235,7 +235,7 @@ export const STRINGS = {
     otherReason: 'Ask the transport office why.',
     toast: (routeName, count) => `${routeName}: ${formatCount(count, 'change')} not accepted.`,
     recordedAt: (time) => `Recorded ${time}, not accepted`,
-    count: (count) => `${count.toLocaleString('en-US')} not accepted`,
+    count: (count) => `${count} not accepted`,
   },
   opType: {
     start_service: 'Start of service',

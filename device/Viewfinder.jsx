@@ -1,10 +1,11 @@
 import { CameraView } from 'expo-camera';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 
 /** Fills its parent with the back camera and calls `onCode(text)` for each frame with a QR code. */
-export default function Viewfinder({ isTorchOn, onCode, onError }) {
+function Viewfinder({ isTorchOn, onCode, onError }) {
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
@@ -16,3 +17,5 @@ export default function Viewfinder({ isTorchOn, onCode, onError }) {
     />
   );
 }
+
+export default memo(Viewfinder);

@@ -11,9 +11,16 @@ export function useToday() {
   return useAccountState((state) => state.today);
 }
 
-/** Returns the cached service with id `serviceId`, or undefined. */
-export function useService(serviceId) {
-  return useAccountState(({ services }) => services.find(({ id }) => id === serviceId));
+export function findService({ services }, serviceId) {
+  return services.find(({ id }) => id === serviceId);
+}
+
+/** Returns a cached service, or the part that `selector` picks. Undefined if it is not cached. */
+export function useService(serviceId, selector = (service) => service) {
+  return useAccountState((state) => {
+    const service = findService(state, serviceId);
+    return service && selector(service);
+  });
 }
 
 /** Returns the monitor's service in progress, or undefined. */

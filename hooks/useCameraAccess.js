@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAdapters } from '../context/AdaptersContext.js';
 
 /** Asks for the camera. `status` is `requesting`, `granted`, `denied` or `failed`. */
@@ -22,5 +22,6 @@ export function useCameraAccess() {
     );
   }, [camera, appState]);
 
-  return { status, reportFailure: () => setStatus('failed') };
+  const reportFailure = useCallback(() => setStatus('failed'), []);
+  return { status, reportFailure };
 }

@@ -7,7 +7,7 @@ import Dialog from '../ui/Dialog.jsx';
 import Notice from '../ui/Notice.jsx';
 
 export default function EndServiceDialog({ service, onDismiss }) {
-  const { endService } = useServiceActions(service);
+  const { endService } = useServiceActions(service.id);
   const [isBusChecked, setIsBusChecked] = useState(false);
   const pendingNames = service.roster
     .filter(({ status }) => status === 'pending')

@@ -7,7 +7,7 @@ import PillButton from '../ui/PillButton.jsx';
 
 /** The buttons under the thumb: Scan, and Next or, at the last stop, End service. */
 export default function RunActions({ service, onEnd }) {
-  const { goToNextStop } = useServiceActions(service);
+  const { goToNextStop } = useServiceActions(service.id);
   return (
     <ButtonRow>
       <PillButton

@@ -11,7 +11,7 @@ import Stepper from '../ui/Stepper.jsx';
 
 export default function RunHeader({ service, onHeight }) {
   const { route, currentStop, nextStop, status } = service;
-  const { goToPreviousStop, goToNextStop } = useServiceActions(service);
+  const { goToPreviousStop, goToNextStop } = useServiceActions(service.id);
 
   return (
     <View style={styles.header} onLayout={(event) => onHeight(event.nativeEvent.layout.height)}>

@@ -20,7 +20,7 @@ import Typography from '../ui/Typography.jsx';
 export default function StudentSheet({ service, entry, onClose }) {
   const { studentId, assignedStop, status, confirmation, rejection } = entry;
   const timeZone = useTimeZone();
-  const actions = useServiceActions(service);
+  const actions = useServiceActions(service.id);
   const name = formatEntryName(entry);
   const record = confirmation ?? rejection;
   const canConfirm = Boolean(assignedStop) && status !== 'confirmed';

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { STRINGS } from '../../constants/strings.js';
+import { useService } from '../../hooks/useAccountState.js';
+import { useServiceActions } from '../../hooks/useServiceActions.js';
 import { formatStudentName } from '../../utils/displayText.js';
 import PillButton from '../ui/PillButton.jsx';
 import SurfaceCard from '../ui/SurfaceCard.jsx';
@@ -13,8 +15,15 @@ function getRecordState({ confirmations, rejections }, record) {
 }
 
 /** The last student whom this scanner recorded, with Undo. */
-export default function LastScanRow({ service, record, onUndo }) {
-  const recordState = getRecordState(service, record);
+export default function LastScanRow({ serviceId, record, onUndo }) {
+  const recordState = useService(serviceId, (service) => getRecordState(service, record));
+  const { undoConfirmation } = useServiceActions(serviceId);
+
+  function undoRecord() {
+    onUndo();
+    undoConfirmation(record.id);
+  }
+
   return (
     <SurfaceCard variant="row">
       <WrapRow>
@@ -31,7 +40,7 @@ export default function LastScanRow({ service, record, onUndo }) {
           icon="undo"
           label={STRINGS.run.undo}
           disabled={recordState !== 'active'}
-          onPress={onUndo}
+          onPress={undoRecord}
         />
       </WrapRow>
     </SurfaceCard>

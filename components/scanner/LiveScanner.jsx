@@ -1,6 +1,5 @@
 import { STRINGS } from '../../constants/strings.js';
-import { listStopEntries } from '../../domain/roster.js';
-import { useScanner } from '../../hooks/useScanner.js';
+import { useService } from '../../hooks/useAccountState.js';
 import { useServiceActions } from '../../hooks/useServiceActions.js';
 import { formatStopPosition } from '../../utils/displayText.js';
 import BackButton from '../shell/BackButton.jsx';
@@ -9,20 +8,14 @@ import ButtonRow from '../ui/ButtonRow.jsx';
 import PageHeader from '../ui/PageHeader.jsx';
 import PillButton from '../ui/PillButton.jsx';
 import ScrollPage from '../ui/ScrollPage.jsx';
-import CameraPanel from './CameraPanel.jsx';
-import LastScanRow from './LastScanRow.jsx';
-import ScanBanner from './ScanBanner.jsx';
+import ScanArea from './ScanArea.jsx';
 
-export default function LiveScanner({ service, hasCamera, onCameraError, onOpenList }) {
-  const { banners, lastRecord, handleCode, clearBanners } = useScanner(service.id);
-  const { goToNextStop, undoConfirmation } = useServiceActions(service);
-  const stopEntries = listStopEntries(service.roster, service.currentStop);
-  const recordedCount = stopEntries.filter((entry) => entry.confirmation).length;
-
-  function undoLastScan() {
-    clearBanners();
-    undoConfirmation(lastRecord.id);
-  }
+/** Each part of the scanner selects only what it shows, so that a scan redraws little. */
+export default function LiveScanner({ serviceId, hasCamera, onCameraError, onOpenList }) {
+  const { goToNextStop } = useServiceActions(serviceId);
+  const stopPosition = useService(serviceId, formatStopPosition);
+  const stopName = useService(serviceId, (service) => service.currentStop?.name);
+  const nextStop = useService(serviceId, (service) => service.nextStop);
 
   const footer = (
     <ButtonRow>
@@ -37,7 +30,7 @@ export default function LiveScanner({ service, hasCamera, onCameraError, onOpenL
         variant="large"
         icon="arrow-forward"
         label={STRINGS.run.nextStop}
-        disabled={!service.nextStop}
+        disabled={!nextStop}
         onPress={goToNextStop}
       />
     </ButtonRow>
@@ -48,21 +41,11 @@ export default function LiveScanner({ service, hasCamera, onCameraError, onOpenL
       <PageHeader
         variant="strong"
         leading={<BackButton />}
-        overline={formatStopPosition(service)}
-        title={service.currentStop?.name ?? service.route.name}
+        overline={stopPosition}
+        title={stopName}
         trailing={<SyncBadge />}
       />
-      <CameraPanel
-        hasCamera={hasCamera}
-        progressLabel={STRINGS.scanner.recordedCount(recordedCount, stopEntries.length)}
-        onCode={handleCode}
-        onError={onCameraError}
-      >
-        {banners.map((banner) => (
-          <ScanBanner key={`${banner.code}/${banner.shownAtMs}`} banner={banner} />
-        ))}
-      </CameraPanel>
-      <LastScanRow service={service} record={lastRecord} onUndo={undoLastScan} />
+      <ScanArea serviceId={serviceId} hasCamera={hasCamera} onCameraError={onCameraError} />
     </ScrollPage>
   );
 }

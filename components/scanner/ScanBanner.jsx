@@ -1,8 +1,11 @@
 import { STRINGS } from '../../constants/strings.js';
+import { useAccountState } from '../../hooks/useAccountState.js';
+import { applyRejections } from '../../utils/scanBanner.js';
 import Notice from '../ui/Notice.jsx';
 
 export default function ScanBanner({ banner }) {
-  const { signal, icon, title, detail, stopWarning } = banner;
+  const rejections = useAccountState((state) => state.rejections);
+  const { signal, icon, title, detail, stopWarning } = applyRejections(banner, rejections);
   return (
     <>
       <Notice isAlert variant="large" tone={signal} icon={icon} title={title} detail={detail} />

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { PATHS } from '../../constants/paths.js';
 import { STRINGS } from '../../constants/strings.js';
+import { useService } from '../../hooks/useAccountState.js';
 import { useCameraAccess } from '../../hooks/useCameraAccess.js';
 import { useExternalLinks } from '../../hooks/useExternalLinks.js';
 import BackButton from '../shell/BackButton.jsx';
@@ -11,15 +12,16 @@ import ScrollPage from '../ui/ScrollPage.jsx';
 import LiveScanner from './LiveScanner.jsx';
 
 /** The Scanner screen, or its explanation and manual fallback when there is no camera. */
-export default function ScannerPage({ service }) {
+export default function ScannerPage({ serviceId }) {
   const { status, reportFailure } = useCameraAccess();
+  const routeName = useService(serviceId, (service) => service.route.name);
   const { openSettings } = useExternalLinks();
-  const openList = () => router.dismissTo(PATHS.activeService(service.id));
+  const openList = () => router.dismissTo(PATHS.activeService(serviceId));
 
   if (status === 'requesting' || status === 'granted') {
     return (
       <LiveScanner
-        service={service}
+        serviceId={serviceId}
         hasCamera={status === 'granted'}
         onCameraError={reportFailure}
         onOpenList={openList}
@@ -28,7 +30,7 @@ export default function ScannerPage({ service }) {
   }
   return (
     <ScrollPage>
-      <PageHeader leading={<BackButton />} overline={service.route.name} title={STRINGS.run.scan} />
+      <PageHeader leading={<BackButton />} overline={routeName} title={STRINGS.run.scan} />
       <MessagePanel icon="no-photography" {...STRINGS.cameraProblem[status]}>
         <PillButton
           variant="large"

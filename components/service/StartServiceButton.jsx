@@ -11,7 +11,7 @@ import PillButton from '../ui/PillButton.jsx';
 export default function StartServiceButton({ service }) {
   const today = useToday();
   const activeService = useActiveService();
-  const { startService } = useServiceActions(service);
+  const { startService } = useServiceActions(service.id);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const needsDialog = Boolean(activeService) || service.date !== today;
   const dismissDialog = () => setIsDialogOpen(false);

@@ -102,6 +102,17 @@ test.describe('on a pickup', () => {
     await expect.poll(backend.listConfirmations).toMatchObject([{ stopName: 'Canal Bridge' }]);
   });
 
+  test('a green banner turns red when the server rejects the scan', async ({
+    app,
+    backend,
+    district,
+  }) => {
+    await backend.office.removeRider(district.routes[0].id, district.students[0].id);
+    await app.scanCard('Ana Abara');
+
+    await expect(app.getAlert('Ana Abara')).toHaveCSS('background-color', RED);
+  });
+
   test('a cancellation closes the camera and shows the rejected scan', async ({
     app,
     backend,

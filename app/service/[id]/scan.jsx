@@ -4,8 +4,9 @@ import { useService } from '../../../hooks/useAccountState.js';
 import ActiveServiceRoute from './run.jsx';
 
 export default function ScannerRoute() {
-  const service = useService(useLocalSearchParams().id);
+  const { id } = useLocalSearchParams();
+  const status = useService(id, (service) => service.status);
   // The office may cancel or reassign the service while the camera is open.
-  if (service?.status !== 'in_progress') return <ActiveServiceRoute />;
-  return <ScannerPage service={service} />;
+  if (status !== 'in_progress') return <ActiveServiceRoute />;
+  return <ScannerPage serviceId={id} />;
 }
