@@ -80,7 +80,7 @@ create trigger set_route_version before insert or update on services for each ro
 -- id is the id of the confirm op. stop_id has no foreign key and stop_name is a copy, because a
 -- stop may be removed; stop_name is null if that happened before the op arrived.
 create table confirmations (
-  service_id uuid not null references services,
+  service_id uuid not null,
   id uuid not null,
   student_id text not null references students,
   monitor_id uuid not null,
@@ -112,20 +112,50 @@ create index rejected_ops_by_monitor on op_ledger (monitor_id, created_at) where
 create index rejected_ops_by_service on op_ledger ((payload ->> 'serviceId')) where reason is not null;
 create index void_ops_by_confirmation on op_ledger ((payload ->> 'confirmationId')) where type = 'void';
 
--- Replaces foreign keys on op_ledger.monitor_id and confirmations.monitor_id, whose per-row checks
--- take a fifth of the database time of a batch. The API takes the id from a session.
-create function restrict_monitor_with_ops() returns trigger language plpgsql as $$
+-- The next five triggers replace foreign keys on confirmations.service_id and on the two monitor_id
+-- columns, whose per-row checks take about a third of the database time of a batch.
+
+-- Trigger arguments: the referencing table and column.
+create function restrict_referenced_row() returns trigger language plpgsql as $$
+declare
+  is_referenced boolean;
 begin
-  if new.id is distinct from old.id and exists (select from op_ledger where monitor_id = old.id) then
-    raise foreign_key_violation
-      using message = format('monitor %s is still referenced from table op_ledger', old.id);
+  if new.id = old.id then
+    return null;
+  end if;
+  execute format('select exists (select from %I where %I = $1 or $2)', tg_argv[0], tg_argv[1])
+    into is_referenced using old.id, tg_op = 'TRUNCATE';
+  if is_referenced then
+    raise foreign_key_violation using message =
+      format('a row of %s is still referenced from table %s', tg_table_name, tg_argv[0]);
   end if;
   return null;
 end
 $$;
 
-create trigger restrict_monitor_with_ops after delete or update of id on monitors for each row
-  execute function restrict_monitor_with_ops();
+create trigger restrict_referenced_row after delete or update of id on monitors for each row
+  execute function restrict_referenced_row('op_ledger', 'monitor_id');
+create trigger restrict_referenced_row after delete or update of id on services for each row
+  execute function restrict_referenced_row('confirmations', 'service_id');
+create trigger restrict_truncate after truncate on services
+  execute function restrict_referenced_row('confirmations', 'service_id');
+
+create function require_services() returns trigger language plpgsql as $$
+declare
+  service_ids uuid[] := array(select distinct service_id from new_rows);
+  locked_ids uuid[] := array(select id from services where id = any (service_ids) for key share);
+begin
+  if cardinality(locked_ids) < cardinality(service_ids) then
+    raise foreign_key_violation using message = 'confirmations.service_id is not in table services';
+  end if;
+  return null;
+end
+$$;
+
+create trigger require_services_after_insert after insert on confirmations
+  referencing new table as new_rows execute function require_services();
+create trigger require_services_after_update after update on confirmations
+  referencing new table as new_rows execute function require_services();
 
 -- voided is true if the same monitor sent a void that names the op, whatever that void's verdict.
 create view rejected_ops as

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildBoardingBatch, createServerFixture } from './fixtures.js';
 
+const FOREIGN_KEY_VIOLATION = { code: '23503' };
+
 async function createBoardedFixture(testContext) {
   const fixture = await createServerFixture(testContext);
   await fixture.caller.submitOps(...buildBoardingBatch(fixture));
@@ -33,7 +35,7 @@ test('the database refuses a bcrypt cost below 10', async (t) => {
 test('the database refuses to delete a row that history refers to', async (t) => {
   const { pool } = await createBoardedFixture(t);
   for (const tableName of ['auth_users', 'monitors', 'drivers', 'routes', 'students', 'services']) {
-    await assert.rejects(pool.query(`delete from ${tableName}`), /foreign key/, tableName);
+    await assert.rejects(pool.query(`delete from ${tableName}`), FOREIGN_KEY_VIOLATION, tableName);
   }
 });
 
@@ -41,6 +43,20 @@ test('the database refuses to delete a monitor who has ops but no service', asyn
   const { pool, monitor, otherMonitor } = await createBoardedFixture(t);
   await pool.query('update services set monitor_id = $1', [otherMonitor.id]);
   await assert.rejects(pool.query('delete from monitors where id = $1', [monitor.id]), /op_ledger/);
+});
+
+test('the database refuses to leave a confirmation without its service', async (t) => {
+  const { pool } = await createBoardedFixture(t);
+  const statements = [
+    'truncate services',
+    'update services set id = gen_random_uuid()',
+    'update confirmations set service_id = gen_random_uuid()',
+    `insert into confirmations select gen_random_uuid(), id, student_id, monitor_id, stop_id,
+       stop_name, kind, method, confirmed_at from confirmations`,
+  ];
+  for (const statement of statements) {
+    await assert.rejects(pool.query(statement), FOREIGN_KEY_VIOLATION, statement);
+  }
 });
 
 test('deleting stops keeps the confirmations made there', async (t) => {
