@@ -1,4 +1,4 @@
-import { createServiceState, indexRoute } from '../../domain/serviceState.js';
+import { createServiceState } from '../../domain/serviceState.js';
 import { lockMonitorsAndServices, readOpContext } from '../sql/opReads.js';
 
 /**
@@ -14,7 +14,7 @@ export async function loadMonitorStates(client, routeCache, requests) {
 
   const serviceIds = await lockMonitorsAndServices(client, monitorIds, namedServiceIds);
   const context = await readOpContext(client, { monitorIds, serviceIds, ops });
-  const routes = await routeCache.loadRoutes(client, context.services);
+  const routeIndexes = await routeCache.loadRouteIndexes(client, context.services);
 
   const monitorStates = new Map();
   for (const monitorId of monitorIds) {
@@ -28,10 +28,10 @@ export async function loadMonitorStates(client, routeCache, requests) {
   for (const { monitorId, id, reason } of context.verdicts) {
     monitorStates.get(monitorId).reasonsByOpId.set(id, reason);
   }
-  context.services.forEach((service, index) => {
+  for (const service of context.services) {
     const confirmations = context.confirmations.filter(({ serviceId }) => serviceId === service.id);
-    const state = createServiceState(service, indexRoute(routes[index]), confirmations);
+    const state = createServiceState(service, routeIndexes.get(service.id), confirmations);
     monitorStates.get(service.monitorId).statesByServiceId.set(service.id, state);
-  });
+  }
   return monitorStates;
 }

@@ -10,6 +10,9 @@ import { loadMonitorStates } from './opStates.js';
 const GROUP_CONCURRENCY = 4;
 const MAX_OPS_PER_GROUP = 300;
 
+// A small request counts as this many ops, so that many of them form several concurrent groups.
+const MIN_REQUEST_SIZE = 20;
+
 // A group waits only briefly, so that a row locked in the console delays no other monitor.
 const GROUP_LOCK_TIMEOUT_MS = 100;
 
@@ -59,7 +62,7 @@ export function createOpTasks({ pool, routeCache, now }) {
   const enqueueRequest = createBatchQueue(commitGroup, {
     concurrency: GROUP_CONCURRENCY,
     maxBatchSize: MAX_OPS_PER_GROUP,
-    getItemSize: (request) => request.parsedOps.length,
+    getItemSize: (request) => Math.max(request.parsedOps.length, MIN_REQUEST_SIZE),
   });
 
   /** Judges unvalidated `ops` in order. Resolves to their results after a durable commit. */

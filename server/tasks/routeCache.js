@@ -1,8 +1,10 @@
 import { LRUCache } from 'lru-cache';
+import { indexRoute } from '../../domain/serviceState.js';
 import { listCurrentRoutes, listRouteVersions } from '../sql/routeContents.js';
 
 const MAX_CACHED_REVISIONS = 30_000;
 const MAX_CACHED_BYTES = 40_000_000;
+const MAX_INDEXED_STOPS = 40_000;
 
 const encoder = new TextEncoder();
 const decoder = new TextDecoder();
@@ -25,9 +27,18 @@ export function createRouteCache() {
     sizeCalculation: (bytes) => bytes.length,
   });
 
+  // Only the routes that ops name, which are those of the services in progress.
+  const indexesByVersion = new LRUCache({
+    maxSize: MAX_INDEXED_STOPS,
+    sizeCalculation: ({ stops }) => stops.length + 1,
+  });
+
+  function findVersion(service) {
+    return service.routeVersion ?? versionsByRevisionKey.get(getRevisionKey(service));
+  }
+
   function findCachedRoute(service) {
-    const version = service.routeVersion ?? versionsByRevisionKey.get(getRevisionKey(service));
-    const bytes = bytesByVersion.get(version);
+    const bytes = bytesByVersion.get(findVersion(service));
     return bytes && JSON.parse(decoder.decode(bytes));
   }
 
@@ -62,5 +73,20 @@ export function createRouteCache() {
     return services.map((service) => routesByReference.get(getRouteReference(service)));
   }
 
-  return { loadRoutes };
+  /** Returns the result of `indexRoute` for each service row, by service id. */
+  async function loadRouteIndexes(client, services) {
+    const indexesByServiceId = new Map(
+      services.map((service) => [service.id, indexesByVersion.get(findVersion(service))]),
+    );
+    const unindexedServices = services.filter(({ id }) => !indexesByServiceId.get(id));
+    const routes = await loadRoutes(client, unindexedServices);
+    routes.forEach((route, index) => {
+      const routeIndex = indexRoute(route);
+      indexesByVersion.set(route.version, routeIndex);
+      indexesByServiceId.set(unindexedServices[index].id, routeIndex);
+    });
+    return indexesByServiceId;
+  }
+
+  return { loadRoutes, loadRouteIndexes };
 }
