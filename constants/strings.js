@@ -1,4 +1,4 @@
-function formatCount(count, noun) {
+function formatQuantity(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
@@ -19,8 +19,8 @@ export const STRINGS = {
     unknownRoute: 'Reassigned service',
     removedStop: 'Removed stop',
     grade: (grade) => `Grade ${grade}`,
-    stopCount: (count) => formatCount(count, 'stop'),
-    studentCount: (count) => formatCount(count, 'student'),
+    stopCount: (count) => formatQuantity(count, 'stop'),
+    studentCount: (count) => formatQuantity(count, 'student'),
     driver: (code) => `Driver ${code}`,
     assignedStop: (stopName) => `Assigned stop: ${stopName}`,
   },
@@ -69,7 +69,7 @@ export const STRINGS = {
     unavailable: 'The server is not available. Try again in a few minutes.',
     storageError: 'This phone could not save your sign-in. Free some space and try again.',
     tooManyAttempts: (minutes) =>
-      `Too many attempts. Try again in ${formatCount(minutes, 'minute')}.`,
+      `Too many attempts. Try again in ${formatQuantity(minutes, 'minute')}.`,
   },
   today: {
     empty: 'No services assigned for this day',
@@ -84,19 +84,19 @@ export const STRINGS = {
     sent: 'Sent',
     badgeLabel: (status) => `Sync status: ${status}`,
     nothingWaiting: 'Everything has been sent',
-    waiting: (count) => `${formatCount(count, 'change')} not sent yet`,
+    waiting: (count) => `${formatQuantity(count, 'change')} not sent yet`,
     savedOnPhone: 'Changes are saved on this phone and are sent on their own.',
     waitingSince: 'Waiting since',
     lastSync: 'Last sync',
     never: 'Never',
     refresh: 'Refresh',
     notDownloadedHint: 'Connect to the internet to see your services.',
-    syncNow: 'Sync now',
+    forceSync: 'Sync now',
     signInToSync: 'Sign in to sync',
     signInToSyncHint: 'You can keep working. Changes wait on this phone.',
-    held: (count) => `${formatCount(count, 'unsent change')} from an earlier sign-in`,
+    held: (count) => `${formatQuantity(count, 'unsent change')} from an earlier sign-in`,
     heldHint: 'They are sent when the monitor who made them signs in on this phone again.',
-    unreadable: (count) => `${formatCount(count, 'saved change')} could not be read`,
+    unreadable: (count) => `${formatQuantity(count, 'saved change')} could not be read`,
     unreadableHint: 'Check your recent services in History and tell the transport office.',
     snapshotUnreadable: 'Saved services could not be read',
     snapshotUnreadableHint: 'They are downloaded again when you connect.',
@@ -147,7 +147,7 @@ export const STRINGS = {
     noMatch: { title: 'No student with that name', detail: 'Try another part of the name.' },
     noStudents: { title: 'No students expected here' },
     leftPending: (count, stopName) =>
-      `${formatCount(count, 'student')} not recorded at ${stopName}`,
+      `${formatQuantity(count, 'student')} not recorded at ${stopName}`,
     confirm: 'Confirm',
     markAbsent: 'Mark absent',
     undo: 'Undo',
@@ -157,22 +157,22 @@ export const STRINGS = {
   end: {
     action: 'End service',
     title: 'End this service?',
-    pending: (count) => `${formatCount(count, 'student')} pending`,
+    pending: (count) => `${formatQuantity(count, 'student')} pending`,
     pendingHint: 'Pending students will be shown as not recorded. This cannot be changed later.',
     nonePending: 'No student is pending. An ended service cannot be changed.',
     walkedBus: 'I walked the bus: no child is aboard',
     ended: 'Service ended',
     allSent: 'Everything has been sent to the office.',
     unsent: (count) =>
-      `${formatCount(count, 'change')} not sent yet. Open Tallybus when you have signal.`,
-    rejected: (count) => `${formatCount(count, 'change')} not accepted. See the record.`,
+      `${formatQuantity(count, 'change')} not sent yet. Open Tallybus when you have signal.`,
+    rejected: (count) => `${formatQuantity(count, 'change')} not accepted. See the record.`,
     cancelled: 'The office cancelled this service',
     done: 'Done',
   },
   map: {
     vehicle: 'Position of the bus',
     description: (stopCount, currentOrder) =>
-      `Map of ${formatCount(stopCount, 'stop')}. Stop ${currentOrder} is the current one.`,
+      `Map of ${formatQuantity(stopCount, 'stop')}. Stop ${currentOrder} is the current one.`,
     enlarge: 'Enlarge map',
     reduce: 'Reduce map',
     navigateTo: (stopName) => `Navigate to ${stopName}`,
@@ -233,7 +233,7 @@ export const STRINGS = {
   },
   rejection: {
     otherReason: 'Ask the transport office why.',
-    toast: (routeName, count) => `${routeName}: ${formatCount(count, 'change')} not accepted.`,
+    toast: (routeName, count) => `${routeName}: ${formatQuantity(count, 'change')} not accepted.`,
     recordedAt: (time) => `Recorded ${time}, not accepted`,
     count: (count) => `${count} not accepted`,
   },

@@ -82,7 +82,7 @@ export async function openAccount(adapters, session, { emitEvent, onAccountDisab
     getState: () => (cachedState ??= buildState()),
     subscribe: changes.subscribe,
     startSync: scheduler.start,
-    syncNow: scheduler.syncNow,
+    forceSync: scheduler.forceSync,
     syncAfterReconnect: scheduler.syncAfterReconnect,
     pushNow: () => scheduler.requestSync({ shouldSkipBackoff: true }),
     searchRoutes: api.searchRoutes,

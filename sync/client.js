@@ -64,7 +64,7 @@ export function createSyncClient(adapters) {
     });
     triggerCleanups = [
       adapters.network.subscribeToReconnect(account.syncAfterReconnect),
-      adapters.appState.subscribeToForeground(account.syncNow),
+      adapters.appState.subscribeToForeground(account.forceSync),
     ];
     account.startSync();
     setPhase('signed_in', { account, heldOpCount });

@@ -13,7 +13,7 @@ import { useSession } from '../../context/SessionContext.jsx';
 export default function TodayRoute() {
   const { account } = useSession();
   return (
-    <ScrollPage isTab onRefresh={account.syncNow}>
+    <ScrollPage isTab onRefresh={account.forceSync}>
       <PageHeader
         overline={account.monitor.fullName}
         title={STRINGS.tabs.today}

@@ -17,7 +17,7 @@ export default function ServiceRunPage({ service }) {
   const selectedEntry = service.roster.find((entry) => entry.studentId === selectedStudentId);
   const openEndDialog = () => setIsEndDialogOpen(true);
 
-  const selectStudent = useCallback((studentId) => {
+  const openStudentSheet = useCallback((studentId) => {
     Keyboard.dismiss();
     setSelectedStudentId(studentId);
   }, []);
@@ -28,7 +28,7 @@ export default function ServiceRunPage({ service }) {
         isCovered={Boolean(selectedEntry)}
         footer={<RunActions service={service} onEnd={openEndDialog} />}
       >
-        <RosterList service={service} notice={<SessionExpiredNotice />} onSelect={selectStudent}>
+        <RosterList service={service} notice={<SessionExpiredNotice />} onSelect={openStudentSheet}>
           {service.currentStop && (
             <RouteMapCard
               stops={service.route.stops}

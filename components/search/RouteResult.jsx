@@ -21,7 +21,7 @@ export default function RouteResult({ route }) {
   const cachedService = useService(dayService?.id);
 
   function openDetail() {
-    if (dayService?.assignedToMe && !cachedService) account.syncNow();
+    if (dayService?.assignedToMe && !cachedService) account.forceSync();
     router.navigate(
       cachedService
         ? PATHS.serviceDetail(cachedService.id)

@@ -12,7 +12,7 @@ export default function RefreshButton() {
       icon="refresh"
       label={STRINGS.sync.refresh}
       isBusy={isSyncing}
-      onPress={account.syncNow}
+      onPress={account.forceSync}
     />
   );
 }

@@ -19,10 +19,10 @@ export default function SyncDialog({ onDismiss }) {
       title={unsentCount > 0 ? STRINGS.sync.waiting(unsentCount) : STRINGS.sync.nothingWaiting}
       message={STRINGS.sync.savedOnPhone}
       action={{
-        label: STRINGS.sync.syncNow,
+        label: STRINGS.sync.forceSync,
         icon: 'sync',
         isBusy: isSyncing,
-        onPress: account.syncNow,
+        onPress: account.forceSync,
       }}
       secondaryAction={{ label: STRINGS.common.close }}
       onDismiss={onDismiss}

@@ -8,7 +8,7 @@ import { CORNER, SIZE, SPACE } from '../../theme.js';
 
 const ANIMATION = { duration: 160 };
 
-function renderBackdrop(props) {
+function renderScrim(props) {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -45,7 +45,7 @@ export default function ActionSheet({ label, onClose, children }) {
       accessibilityLabel={null}
       topInset={insets.top + SIZE.target}
       animationConfigs={ANIMATION}
-      backdropComponent={renderBackdrop}
+      backdropComponent={renderScrim}
       backgroundComponent={renderBackground}
       backgroundStyle={{ backgroundColor: colors.surfaceContainer }}
       handleComponent={renderHandle}

@@ -14,7 +14,7 @@ function countLoginAttempt({ failuresByLogin }, login, nowMs) {
   failuresByLogin.set(login, { failureCount: failureCount + 1, retryAtMs: nowMs + LOGIN_DELAY_MS });
 }
 
-export function handleLogin({ store, nowMs, body }) {
+export function handleLoginRequest({ store, nowMs, body }) {
   const { login, password, deviceId } = parseInput(loginRequestSchema, body);
   const account = [...store.monitors.values()].find(
     ({ username, email }) => login === username || login === email,

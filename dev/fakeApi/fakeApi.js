@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { getLocalDate } from '../../domain/calendar.js';
 import { MAX_BODY_BYTES } from '../../domain/limits.js';
-import { authenticateRequest, handleDeletionRequest, handleLogin } from './accounts.js';
+import { authenticateRequest, handleDeletionRequest, handleLoginRequest } from './accounts.js';
 import { handleAssignments } from './assignments.js';
 import { createFaults } from './faults.js';
 import { handleOps } from './ops.js';
@@ -10,7 +10,7 @@ import { handleRouteSearch } from './routeSearch.js';
 import { createStore } from './store.js';
 
 const HANDLERS = {
-  'POST /auth/login': handleLogin,
+  'POST /auth/login': handleLoginRequest,
   'GET /assignments': handleAssignments,
   'GET /routes': handleRouteSearch,
   'POST /ops': handleOps,
@@ -58,7 +58,8 @@ export function createFakeApi({ district, timeZone, now = Date.now }) {
       nowMs,
       serverTime: new Date(nowMs).toISOString(),
       today: getLocalDate(nowMs, timeZone),
-      session: handleRequest === handleLogin ? null : authenticateRequest(store, headers, nowMs),
+      session:
+        handleRequest === handleLoginRequest ? null : authenticateRequest(store, headers, nowMs),
       headers,
       query: Object.fromEntries(url.searchParams),
       body: parseBody(init.body),

@@ -1,7 +1,7 @@
 import { Option } from 'commander';
 import { UserError } from '../userError.js';
 import { resolveUserPath, runWithDatabase } from './environment.js';
-import { formatCount, printLine, printNote, showProgress } from './output.js';
+import { formatQuantity, printLine, printNote, showProgress } from './output.js';
 
 async function runCards({ route, school, student, out, paper, font }) {
   if ([route, school, student].filter((value) => value !== undefined).length !== 1) {
@@ -21,7 +21,7 @@ async function runCards({ route, school, student, out, paper, font }) {
       onProgress: showProgress,
     }),
   );
-  printLine(`Wrote ${formatCount(cardCount, 'card')} to ${outputPath}`);
+  printLine(`Wrote ${formatQuantity(cardCount, 'card')} to ${outputPath}`);
   for (const { studentId, text } of omissions) {
     printNote(`The card of student ${studentId} has a blank line in place of "${text}".`);
   }

@@ -8,7 +8,7 @@ import {
 } from '../tasks/office/monitors.js';
 import { formatLastSync, parseDateOption } from './dates.js';
 import { runWithDatabase } from './environment.js';
-import { formatCount, printLine, printNote, printTable } from './output.js';
+import { formatQuantity, printLine, printNote, printTable } from './output.js';
 
 async function runAdd(username, { name, email, phone }) {
   const phoneRegion = readSetting('PHONE_REGION');
@@ -29,7 +29,7 @@ async function runReset(username) {
 export function printOpenServices({ count, firstDate }) {
   if (count === 0) return;
   printNote(
-    `This monitor still has ${formatCount(count, 'service')}, from ${firstDate}. ` +
+    `This monitor still has ${formatQuantity(count, 'service')}, from ${firstDate}. ` +
       'Use "service reassign", or import a services file that names another monitor.',
   );
 }

@@ -60,6 +60,6 @@ export function printError(error) {
 }
 
 /** Returns `1 card` or `2 cards`. */
-export function formatCount(count, noun) {
+export function formatQuantity(count, noun) {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -3,7 +3,7 @@ import { cancelServices, reassignService, restoreServices } from '../tasks/offic
 import { UserError } from '../userError.js';
 import { createDateOption, parseDateOption } from './dates.js';
 import { runWithDatabase } from './environment.js';
-import { formatCount, printLine, printNote } from './output.js';
+import { formatQuantity, printLine, printNote } from './output.js';
 
 function parseSelection({ date, route, all }) {
   if (route === undefined && !all) throw new UserError('Give --route NAME or --all.');
@@ -13,7 +13,7 @@ function parseSelection({ date, route, all }) {
 async function runCancel(options) {
   const selection = parseSelection(options);
   const services = await runWithDatabase((pool) => cancelServices(pool, selection));
-  printLine(`Cancelled ${formatCount(services.length, 'service')} on ${selection.date}.`);
+  printLine(`Cancelled ${formatQuantity(services.length, 'service')} on ${selection.date}.`);
   for (const { routeName } of services.filter(({ status }) => status === 'in_progress')) {
     printNote(`${routeName} had already started, so children may be aboard. Call its monitor.`);
   }
@@ -22,7 +22,7 @@ async function runCancel(options) {
 async function runRestore(options) {
   const selection = parseSelection(options);
   const services = await runWithDatabase((pool) => restoreServices(pool, selection));
-  printLine(`Restored ${formatCount(services.length, 'service')} on ${selection.date}.`);
+  printLine(`Restored ${formatQuantity(services.length, 'service')} on ${selection.date}.`);
 }
 
 async function runReassign(options) {

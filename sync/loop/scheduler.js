@@ -23,7 +23,7 @@ export function createScheduler({ clock, runSync, onChange }) {
     failureCount = failure ? failureCount + 1 : 0;
     backoffStep = failure ? backoffStep + 1 : 0;
     if (failure && !isStopped) {
-      retryTimer = clock.setTimeout(syncNow, getRetryDelayMs(backoffStep, failure.retryAfterMs));
+      retryTimer = clock.setTimeout(forceSync, getRetryDelayMs(backoffStep, failure.retryAfterMs));
     }
   }
 
@@ -62,7 +62,7 @@ export function createScheduler({ clock, runSync, onChange }) {
     return queueRun;
   }
 
-  function syncNow() {
+  function forceSync() {
     return requestSync({ shouldPull: true, shouldSkipBackoff: true });
   }
 
@@ -75,18 +75,18 @@ export function createScheduler({ clock, runSync, onChange }) {
 
   return {
     requestSync,
-    syncNow,
+    forceSync,
     getStatus: () => ({ isSyncing: queueRun !== null, failureCode, failureCount }),
 
     // A new connection is often reported before it carries traffic, so its first sync can fail.
     syncAfterReconnect() {
       backoffStep = 0;
-      syncNow();
+      forceSync();
     },
 
     start() {
       scheduleInterval();
-      syncNow();
+      forceSync();
     },
 
     stop() {

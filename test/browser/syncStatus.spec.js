@@ -24,7 +24,7 @@ test('the badge says how many changes wait, since when and why', async ({ app })
 
 test('Sync now sends the queue', async ({ app }) => {
   await app.unblockApi();
-  await app.syncNow();
+  await app.forceSync();
 
   await expect(app.getDialog()).toContainText('Everything has been sent');
 });

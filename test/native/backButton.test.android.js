@@ -10,7 +10,7 @@ test.each([
   ['the student sheet', student.fullName, STRINGS.run.markAbsent],
   ['the name search', STRINGS.run.findStudent, STRINGS.run.closeSearch],
   ['the End dialog', STRINGS.end.action, STRINGS.common.cancel],
-  ['the sync dialog', STRINGS.sync.badgeLabel(STRINGS.sync.allSent), STRINGS.sync.syncNow],
+  ['the sync dialog', STRINGS.sync.badgeLabel(STRINGS.sync.allSent), STRINGS.sync.forceSync],
 ])('Back closes %s and stays on the service', async (_, openingButtonName, innerButtonName) => {
   await launchToActiveService();
   await pressButton(openingButtonName);

@@ -22,14 +22,14 @@ for (const [description, corruptValue] of Object.entries(VALUE_CORRUPTIONS)) {
 }
 
 test('an unreadable op record is neither overwritten nor removed', async () => {
-  const { phone, students, restartApp, scanCard, syncNow } = await createOfflineFixture(1);
+  const { phone, students, restartApp, scanCard, forceSync } = await createOfflineFixture(1);
   const [key] = phone.disk.listKeys(OP_KEYS);
   phone.disk.setValue(key, 'corrupt');
   phone.connectNetwork({ isReported: false });
 
   await restartApp();
   await scanCard(students[1]);
-  await syncNow();
+  await forceSync();
 
   assert.equal(phone.disk.getEntries()[key], 'corrupt');
 });
@@ -47,14 +47,14 @@ test('the ops of an unreadable verdict record are sent again', async () => {
 
 for (const recordName of ['pointer', 'part']) {
   test(`an unreadable snapshot ${recordName} is reported until a pull replaces it`, async () => {
-    const { phone, restartApp, syncNow, getState, getService } = await createOfflineFixture(2);
+    const { phone, restartApp, forceSync, getState, getService } = await createOfflineFixture(2);
     phone.disk.setValue(phone.disk.listKeys(new RegExp(`/snapshot/${recordName}`))[0], 'corrupt');
 
     await restartApp();
     assert.deepEqual([getState().isSnapshotUnreadable, getState().unsentCount], [true, 2]);
 
     phone.connectNetwork();
-    await syncNow();
+    await forceSync();
     assert.deepEqual([getState().isSnapshotUnreadable, getService().counts.confirmed], [false, 2]);
   });
 }

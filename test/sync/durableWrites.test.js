@@ -53,10 +53,10 @@ test('a scan shows no result until its write has resolved', async () => {
 });
 
 test('a scan does not wait for a snapshot that is being stored', async () => {
-  const { phone, students, scanCard, syncNow, getEntry } = await createRunningFixture();
+  const { phone, students, scanCard, forceSync, getEntry } = await createRunningFixture();
   await scanCard(students[0]);
   const resumeWrites = phone.writeFaults.suspendWrites({ keyPattern: SNAPSHOT_KEYS });
-  const syncing = syncNow();
+  const syncing = forceSync();
   await flushPromises();
 
   assert.equal((await scanCard(students[1])).outcome, 'recorded');

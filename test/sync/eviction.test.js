@@ -18,7 +18,7 @@ async function createReassignedFixture() {
   fixture.network.interceptRequests('/ops', dropRequest);
   await fixture.scanCard(fixture.students[1]);
   await fixture.office.reassignService(fixture.pickupId, fixture.otherMonitor.id);
-  await fixture.syncNow();
+  await fixture.forceSync();
   return fixture;
 }
 
@@ -31,21 +31,21 @@ test('the phone clock never evicts a service', async () => {
 });
 
 test('a pull for the wrong days, caused by the phone clock, evicts nothing', async () => {
-  const { phone, syncNow, getState } = await createSignedInFixture();
+  const { phone, forceSync, getState } = await createSignedInFixture();
   const shownServiceCounts = new Set();
   phone.account.subscribe(() => shownServiceCounts.add(getState().services.length));
   phone.clock.jumpWallTime(400 * DAY_MS);
 
-  await syncNow();
+  await forceSync();
 
   assert.deepEqual([...shownServiceCounts], [2]);
   assert.equal(getState().failureCode, null);
 });
 
 test('a pull evicts a service that it no longer lists', async () => {
-  const { office, pickupId, otherMonitor, syncNow, getService } = await createSignedInFixture();
+  const { office, pickupId, otherMonitor, forceSync, getService } = await createSignedInFixture();
   await office.reassignService(pickupId, otherMonitor.id);
-  await syncNow();
+  await forceSync();
   assert.equal(getService(pickupId), undefined);
 });
 
@@ -57,18 +57,18 @@ test('an unlisted service with unsent ops keeps all its records, also after a re
 });
 
 test('an unlisted service leaves once its ops are settled', async () => {
-  const { network, syncNow, getService } = await createReassignedFixture();
+  const { network, forceSync, getService } = await createReassignedFixture();
   network.clearInterceptors();
-  await syncNow();
+  await forceSync();
   assert.equal(getService(), undefined);
 });
 
 test('a scan during the eviction of its service is refused', async () => {
-  const { phone, office, pickupId, otherMonitor, students, syncNow, scanCard } =
+  const { phone, office, pickupId, otherMonitor, students, forceSync, scanCard } =
     await createRunningFixture();
   await office.reassignService(pickupId, otherMonitor.id);
   const resumeWrites = phone.writeFaults.suspendWrites({ keyPattern: SNAPSHOT_KEYS });
-  syncNow();
+  forceSync();
   await flushPromises();
 
   const scanning = scanCard(students[0]);
@@ -79,12 +79,12 @@ test('a scan during the eviction of its service is refused', async () => {
 });
 
 test('a student whom a pull removes keeps the name while the confirm is unsent', async () => {
-  const { office, network, students, scanCard, syncNow, getEntry } = await createRunningFixture();
+  const { office, network, students, scanCard, forceSync, getEntry } = await createRunningFixture();
   network.interceptRequests('/ops', dropRequest);
   await scanCard(students[0]);
   await office.setStudentActive(students[0].id, false);
 
-  await syncNow();
+  await forceSync();
 
   assert.equal(getEntry(students[0]).student.fullName, students[0].fullName);
 });

@@ -35,7 +35,7 @@ async function* killAtEveryWrite(unsentCount, startOperation) {
   }
 }
 
-const startSync = ({ syncNow }) => syncNow();
+const startSync = ({ forceSync }) => forceSync();
 const startHandover = ({ signIn, otherMonitor }) => signIn(otherMonitor);
 
 test('a kill at any write of a sync keeps every record on the phone', async () => {
@@ -45,9 +45,9 @@ test('a kill at any write of a sync keeps every record on the phone', async () =
 });
 
 test('a kill at any write of a sync leaves no record behind after the next sync', async () => {
-  for await (const { phone, syncNow } of killAtEveryWrite(2, startSync)) {
+  for await (const { phone, forceSync } of killAtEveryWrite(2, startSync)) {
     phone.connectNetwork();
-    await syncNow();
+    await forceSync();
     const recordTypes = phone.disk.listKeys().map((key) => key.split('/').slice(2, 4).join('/'));
     assert.deepEqual(recordTypes.sort(), ['install', 'snapshot/part', 'snapshot/pointer']);
   }

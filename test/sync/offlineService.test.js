@@ -26,12 +26,12 @@ test('scans are recorded at once while the server hangs', async () => {
 
 test('after a restart offline, every card gets the same outcome as online', async () => {
   const [online, offline] = [await createRunningFixture(), await createRunningFixture()];
-  for (const { office, district, students, scanCard, syncNow } of [online, offline]) {
+  for (const { office, district, students, scanCard, forceSync } of [online, offline]) {
     await scanCard(students[0]);
     await scanCard(students[1]);
     await office.setStudentActive(students[1].id, false);
     await office.removeRider(district.routes[0].id, students[2].id);
-    await syncNow();
+    await forceSync();
   }
   offline.phone.disconnectNetwork();
   await offline.restartApp();

@@ -24,29 +24,29 @@ test('an accepted op survives a restart before the next pull', async () => {
 });
 
 test('an accepted op and its verdict leave storage with the next pull', async () => {
-  const { phone, students, scanCard, syncNow } = await createRunningFixture();
+  const { phone, students, scanCard, forceSync } = await createRunningFixture();
   await scanCard(students[0]);
   assert.equal(phone.disk.listKeys(/\/(op|verdict)\//).length, 2);
-  await syncNow();
+  await forceSync();
   assert.deepEqual(phone.disk.listKeys(/\/(op|verdict)\//), []);
 });
 
 test('an accepted op stays in the log if the snapshot cannot be stored', async () => {
-  const { phone, students, scanCard, syncNow, getEntry } = await createRunningFixture();
+  const { phone, students, scanCard, forceSync, getEntry } = await createRunningFixture();
   await scanCard(students[0]);
   phone.writeFaults.failWrites({ keyPattern: SNAPSHOT_KEYS });
 
-  await syncNow();
+  await forceSync();
 
   assert.equal(phone.disk.listKeys(OP_KEYS).length, 1);
   assert.equal(getEntry(students[0]).status, 'confirmed');
 });
 
 test('a snapshot requested before a scan does not hide the scan', async () => {
-  const { phone, network, students, scanCard, syncNow, getEntry } = await createRunningFixture();
+  const { phone, network, students, scanCard, forceSync, getEntry } = await createRunningFixture();
   await scanCard(students[1]);
   const deliverReply = network.withholdReply('/assignments');
-  const syncing = syncNow();
+  const syncing = forceSync();
   await flushPromises();
   await scanCard(students[0]);
   const shownStatuses = new Set();
@@ -59,11 +59,11 @@ test('a snapshot requested before a scan does not hide the scan', async () => {
 });
 
 test('an op whose reply was lost shows once when a snapshot already holds it', async () => {
-  const { network, students, scanCard, syncNow, getService } = await createRunningFixture();
+  const { network, students, scanCard, forceSync, getService } = await createRunningFixture();
   network.interceptRequests('/ops', dropReply);
   await scanCard(students[0]);
 
-  await syncNow();
+  await forceSync();
 
   assert.equal(getService().confirmations.length, 1);
   assert.equal(getService().unsentCount, 1);
@@ -94,21 +94,21 @@ test('a rejection that could not be stored is stored by the next pull', async ()
 });
 
 test('a failed log cleanup is not a failed sync', async () => {
-  const { phone, students, scanCard, syncNow, getState } = await createRunningFixture();
+  const { phone, students, scanCard, forceSync, getState } = await createRunningFixture();
   await scanCard(students[0]);
   phone.writeFaults.failWrites({ keyPattern: OP_KEYS });
-  await syncNow();
+  await forceSync();
   assert.equal(getState().failureCode, null);
 });
 
 test('a 304 lets accepted ops leave the log', async () => {
-  const { phone, network, moveStop, syncNow } = await createRunningFixture();
+  const { phone, network, moveStop, forceSync } = await createRunningFixture();
   await moveStop(1);
   await moveStop(-1);
   let reply;
   network.interceptRequests('/assignments', async (forward) => (reply = await forward()));
 
-  await syncNow();
+  await forceSync();
 
   assert.equal(reply.status, 304);
   assert.deepEqual(phone.disk.listKeys(OP_KEYS), []);

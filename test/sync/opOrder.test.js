@@ -5,7 +5,7 @@ import { replyWith } from './interceptedNetwork.js';
 import { createRunningFixture, HOUR_MS, MINUTE_MS } from './phoneFixture.js';
 
 test('ops are sent in the order of recording, across restarts', async () => {
-  const { phone, network, recordManyOps, moveStop, restartApp, syncNow } =
+  const { phone, network, recordManyOps, moveStop, restartApp, forceSync } =
     await createRunningFixture();
   phone.disconnectNetwork();
   const ops = await recordManyOps(12);
@@ -14,15 +14,15 @@ test('ops are sent in the order of recording, across restarts', async () => {
   await restartApp();
 
   phone.connectNetwork();
-  await syncNow();
+  await forceSync();
 
   assert.deepEqual(network.takeRequests()[0].body.ops, ops);
 });
 
 test('createdAt is corrected by the last server time, also after a restart offline', async () => {
-  const { phone, clock, students, syncNow, restartApp, scanCard } = await createRunningFixture();
+  const { phone, clock, students, forceSync, restartApp, scanCard } = await createRunningFixture();
   phone.clock.jumpWallTime(3 * HOUR_MS);
-  await syncNow();
+  await forceSync();
   phone.disconnectNetwork();
   await restartApp();
   await clock.advanceTime(10 * MINUTE_MS);
@@ -42,10 +42,10 @@ test('createdAt increases when the clock jumps backwards', async () => {
 });
 
 test('createdAt is later than that of an op that has left the log', async () => {
-  const { phone, clock, moveStop, syncNow } = await createRunningFixture();
+  const { phone, clock, moveStop, forceSync } = await createRunningFixture();
   await clock.advanceTime(1000);
   const first = await moveStop(1);
-  await syncNow();
+  await forceSync();
 
   phone.clock.jumpWallTime(-HOUR_MS);
 
@@ -53,25 +53,25 @@ test('createdAt is later than that of an op that has left the log', async () => 
 });
 
 test('a record made on a slow clock replaces a known record from another phone', async () => {
-  const { phone, clock, students, startSecondPhone, syncNow, scanCard, getEntry } =
+  const { phone, clock, students, startSecondPhone, forceSync, scanCard, getEntry } =
     await createRunningFixture();
   const secondPhone = await startSecondPhone();
   await secondPhone.signIn();
   await clock.advanceTime(1000);
   await secondPhone.markAbsent(students[0]);
-  await syncNow();
+  await forceSync();
 
   phone.clock.jumpWallTime(-HOUR_MS);
   await scanCard(students[0]);
-  await syncNow();
+  await forceSync();
 
   assert.equal(getEntry(students[0]).status, 'confirmed');
 });
 
 test('a reply read after a long suspension does not set the clock back', async () => {
-  const { phone, clock, network, students, syncNow, scanCard } = await createRunningFixture();
+  const { phone, clock, network, students, forceSync, scanCard } = await createRunningFixture();
   const deliverReply = network.withholdReply('/assignments');
-  const syncing = syncNow();
+  const syncing = forceSync();
   await clock.advanceTime(0);
 
   phone.clock.jumpWallTime(2 * HOUR_MS);
@@ -83,7 +83,7 @@ test('a reply read after a long suspension does not set the clock back', async (
 });
 
 test('ops that cancel each other out are all sent', async () => {
-  const { phone, network, students, scanCard, undoRecord, moveStop, syncNow } =
+  const { phone, network, students, scanCard, undoRecord, moveStop, forceSync } =
     await createRunningFixture();
   phone.disconnectNetwork();
   await undoRecord((await scanCard(students[0])).op.id);
@@ -91,7 +91,7 @@ test('ops that cancel each other out are all sent', async () => {
   await moveStop(-1);
 
   phone.connectNetwork();
-  await syncNow();
+  await forceSync();
 
   assert.deepEqual(
     network.takeRequests()[0].body.ops.map(({ type }) => type),

@@ -64,7 +64,7 @@ async function startPhone({ backend, clock, district, pickupId }, options) {
     signIn: ({ username, password } = district.monitors[0]) =>
       awaitWithSync(phone.client.signIn({ login: username, password })),
     signOut: (signOutOptions) => awaitWithSync(phone.client.signOut(signOutOptions)),
-    syncNow: () => awaitWithSync(phone.account.syncNow()),
+    forceSync: () => awaitWithSync(phone.account.forceSync()),
     startService: (serviceId = pickupId) => awaitWithSync(phone.account.startService(serviceId)),
     scanCard: (student) => awaitWithSync(phone.account.scanCode(pickupId, student.qrToken)),
     markAbsent: (student) => awaitWithSync(phone.account.markAbsent(pickupId, student.id)),
@@ -106,7 +106,7 @@ export async function createSignedInFixture(districtOptions) {
 export async function createRunningFixture(districtOptions) {
   const fixture = await createSignedInFixture(districtOptions);
   await fixture.startService();
-  await fixture.syncNow();
+  await fixture.forceSync();
   fixture.network.takeRequests();
   return fixture;
 }

@@ -11,15 +11,15 @@ import {
 } from './phoneFixture.js';
 
 test('a sync pushes, then pulls', async () => {
-  const { phone, network, syncNow } = await createOfflineFixture(1);
+  const { phone, network, forceSync } = await createOfflineFixture(1);
   phone.connectNetwork({ isReported: false });
-  await syncNow();
+  await forceSync();
   assert.deepEqual(network.takeRequestPaths(), ['/ops', '/assignments']);
 });
 
 test('a pull covers seven days on each side of today', async () => {
-  const { network, syncNow } = await createSignedInFixture();
-  await syncNow();
+  const { network, forceSync } = await createSignedInFixture();
+  await forceSync();
   assert.equal(network.takeRequests()[0].search, '?from=2026-10-07&to=2026-10-21');
 });
 
@@ -50,20 +50,20 @@ test('a rejected op causes a pull', async () => {
 });
 
 test('a failed push does not stop the pull', async () => {
-  const { office, network, dropoffId, moveStop, syncNow, getService } =
+  const { office, network, dropoffId, moveStop, forceSync, getService } =
     await createRunningFixture();
   network.interceptRequests('/ops', dropRequest);
   await moveStop(1);
   await office.cancelService(dropoffId);
 
-  await syncNow();
+  await forceSync();
 
   assert.equal(getService(dropoffId).status, 'cancelled');
 });
 
 test('requests refuse redirects, cookies and caching', async () => {
-  const { network, syncNow } = await createSignedInFixture();
-  await syncNow();
+  const { network, forceSync } = await createSignedInFixture();
+  await forceSync();
   const [{ redirect, credentials, headers }] = network.takeRequests();
   assert.deepEqual(
     [redirect, credentials, headers['Cache-Control']],

@@ -32,13 +32,13 @@ test('a rejection survives a restart before any pull lists it', async () => {
 });
 
 test('a pull shows a rejection whose verdict was lost', async () => {
-  const { office, network, pickupId, students, scanCard, syncNow, getEntry } =
+  const { office, network, pickupId, students, scanCard, forceSync, getEntry } =
     await createRunningFixture();
   network.interceptRequests('/ops', dropReply);
   await office.cancelService(pickupId);
   await scanCard(students[0]);
 
-  await syncNow();
+  await forceSync();
 
   assert.equal(getEntry(students[0]).status, 'rejected');
 });

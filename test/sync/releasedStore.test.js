@@ -27,7 +27,7 @@ async function openStore(backend = { apiUrl: 'https://api.tallybus.invalid', fet
   const clock = createManualClock(Date.parse(savedAt));
   const phone = createTestPhone({ backend, clock, contents });
   await phone.restartApp();
-  await phone.account.syncNow();
+  await phone.account.forceSync();
   return phone.account.getState();
 }
 

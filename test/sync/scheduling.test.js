@@ -38,8 +38,8 @@ test('retries follow after 5 s, 30 s, 2 min and then every 5 min', async () => {
 });
 
 test('a successful sync resets the backoff', async () => {
-  const { clock, network, moveStop, syncNow } = await createBackoffFixture();
-  await syncNow();
+  const { clock, network, moveStop, forceSync } = await createBackoffFixture();
+  await forceSync();
   network.takeRequests();
 
   network.interceptRequests('/ops', dropRequest, 1);
@@ -53,7 +53,7 @@ const IMMEDIATE_TRIGGERS = {
   'a reconnect': ({ phone }) => phone.connectNetwork(),
   'entering the foreground': ({ phone }) => phone.enterForeground(),
   'a sign-in': ({ signIn }) => signIn(),
-  'pull-to-refresh': ({ syncNow }) => syncNow(),
+  'pull-to-refresh': ({ forceSync }) => forceSync(),
 };
 
 for (const [triggerName, fireTrigger] of Object.entries(IMMEDIATE_TRIGGERS)) {

@@ -92,9 +92,9 @@ test('a second service cannot start while one is in progress', async () => {
 });
 
 test('a service stays in progress after its date has left the cached range', async () => {
-  const { clock, pickupId, syncNow, getState } = await createRunningFixture();
+  const { clock, pickupId, forceSync, getState } = await createRunningFixture();
   clock.jumpWallTime(20 * DAY_MS);
-  await syncNow();
+  await forceSync();
   assert.equal(getState().today, '2026-11-03');
   assert.equal(getState().activeService.id, pickupId);
 });

@@ -80,10 +80,10 @@ test('nobody can sign in until a failed deletion has been completed', async () =
 
 for (const path of ['/ops', '/assignments']) {
   test(`a reply to ${path} that arrives after sign-out writes nothing`, async () => {
-    const { phone, clock, network, moveStop, syncNow, signOut } = await createRunningFixture();
+    const { phone, clock, network, moveStop, forceSync, signOut } = await createRunningFixture();
     const deliverReply = network.withholdReply(path);
     await moveStop(1);
-    syncNow();
+    forceSync();
     await flushPromises();
 
     await signOut({ confirmedUnsentCount: 1 });
@@ -95,10 +95,10 @@ for (const path of ['/ops', '/assignments']) {
 }
 
 test('a snapshot write in progress at sign-out leaves nothing behind', async () => {
-  const { phone, moveStop, syncNow, signOut } = await createRunningFixture();
+  const { phone, moveStop, forceSync, signOut } = await createRunningFixture();
   await moveStop(1);
   const resumeWrites = phone.writeFaults.suspendWrites({ keyPattern: SNAPSHOT_KEYS });
-  syncNow();
+  forceSync();
   await flushPromises();
 
   const signingOut = signOut();

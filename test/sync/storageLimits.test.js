@@ -33,7 +33,7 @@ async function createFullLogFixture() {
   }
   await fixture.startService();
   fixture.phone.connectNetwork();
-  await fixture.syncNow();
+  await fixture.forceSync();
 
   fixture.clock.jumpWallTime(HOUR_MS);
   fixture.phone.disconnectNetwork();
@@ -54,21 +54,21 @@ test('a large snapshot is stored in values below 1 MB and loads unchanged', asyn
 });
 
 test('a full log refuses actions until a sync has emptied it within 6 MB', async () => {
-  const { phone, moveStop, syncNow } = await createFullLogFixture();
+  const { phone, moveStop, forceSync } = await createFullLogFixture();
   assert.equal((await moveStop(1)).outcome, 'queue_full');
 
   phone.connectNetwork();
-  await syncNow();
+  await forceSync();
 
   assert.equal((await moveStop(1)).outcome, 'recorded');
 });
 
 test('a full log that is entirely rejected shrinks to its newest rejections', async () => {
-  const { phone, office, pickupId, syncNow, getState } = await createFullLogFixture();
+  const { phone, office, pickupId, forceSync, getState } = await createFullLogFixture();
   await office.cancelService(pickupId);
 
   phone.connectNetwork();
-  await syncNow();
+  await forceSync();
 
   assert.equal(phone.disk.listKeys(OP_KEYS).length, MAX_REJECTED_ENTRIES);
   assert.equal(getState().rejections.length, MAX_LOG_ENTRIES);
@@ -83,18 +83,18 @@ test('a full disk refuses a scan until space is freed', async () => {
 });
 
 test('a full disk does not stop the queue from being sent', async () => {
-  const { phone, backend, syncNow } = await createOfflineFixture(3);
+  const { phone, backend, forceSync } = await createOfflineFixture(3);
   limitFreeSpace(phone, 0);
   phone.connectNetwork();
-  await syncNow();
+  await forceSync();
   assert.equal((await backend.listConfirmations()).length, 3);
 });
 
 test('a pull that fails on a full disk succeeds by itself once space is freed', async () => {
-  const { phone, clock, students, scanCard, syncNow, getState } = await createRunningFixture();
+  const { phone, clock, students, scanCard, forceSync, getState } = await createRunningFixture();
   await scanCard(students[0]);
   limitFreeSpace(phone, 0);
-  await syncNow();
+  await forceSync();
   assert.equal(getState().failureCode, 'storage_error');
 
   limitFreeSpace(phone, 100_000);
@@ -103,12 +103,14 @@ test('a pull that fails on a full disk succeeds by itself once space is freed', 
 });
 
 test('a snapshot that does not fit leaves its space to scans', async () => {
-  const { phone, students, scanCard, syncNow } = await createRunningFixture({ studentCount: 1500 });
+  const { phone, students, scanCard, forceSync } = await createRunningFixture({
+    studentCount: 1500,
+  });
   await scanCard(students[0]);
   const usedBytes = phone.disk.getUsedBytes();
   limitFreeSpace(phone, usedBytes * 0.75);
 
-  await syncNow();
+  await forceSync();
 
   assert.equal(phone.disk.getUsedBytes(), usedBytes);
 });

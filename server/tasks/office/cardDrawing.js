@@ -3,19 +3,19 @@ import { cleanText } from '../import/cellText.js';
 import { findFont } from './cardFonts.js';
 
 // All lengths are in points. A card has the size of a bank card, 85.6 by 54 mm.
-export const CARD_WIDTH = 243;
-export const CARD_HEIGHT = 153;
+export const CARD_WIDTH_PT = 243;
+export const CARD_HEIGHT_PT = 153;
 
 const PADDING = 12;
 const QR_SIZE = 120;
 const QR_QUIET_ZONE_MODULES = 4;
-const TEXT_WIDTH = CARD_WIDTH - QR_SIZE - PADDING;
+const TEXT_WIDTH = CARD_WIDTH_PT - QR_SIZE - PADDING;
 const MIN_FONT_SIZE = 5;
 const CUT_MARK_OFFSET = 2;
 const CUT_MARK_LENGTH = 8;
 
 function drawCutMarks(document) {
-  const corners = [0, CARD_WIDTH].flatMap((x) => [0, CARD_HEIGHT].map((y) => ({ x, y })));
+  const corners = [0, CARD_WIDTH_PT].flatMap((x) => [0, CARD_HEIGHT_PT].map((y) => ({ x, y })));
   const [start, end] = [CUT_MARK_OFFSET, CUT_MARK_OFFSET + CUT_MARK_LENGTH];
   for (const { x, y } of corners) {
     const directionX = x === 0 ? -1 : 1;
@@ -30,7 +30,7 @@ function drawQrCode(document, token) {
   const { modules } = QRCode.create(token, { errorCorrectionLevel: 'Q' });
   document
     .save()
-    .translate(CARD_WIDTH - QR_SIZE, (CARD_HEIGHT - QR_SIZE) / 2)
+    .translate(CARD_WIDTH_PT - QR_SIZE, (CARD_HEIGHT_PT - QR_SIZE) / 2)
     .scale(QR_SIZE / (modules.size + 2 * QR_QUIET_ZONE_MODULES))
     .translate(QR_QUIET_ZONE_MODULES, QR_QUIET_ZONE_MODULES);
   for (let row = 0; row < modules.size; row += 1) {
@@ -73,7 +73,7 @@ export function drawCard(document, card, { regular, bold }) {
 
   // The caption is outside the cut marks, so that a lost card does not show where a child waits.
   const caption = card.routeName ? `${card.routeName} · ${card.stopName}` : 'No route';
-  const captionBox = { y: -11, height: 9, width: CARD_WIDTH - 2 * PADDING };
+  const captionBox = { y: -11, height: 9, width: CARD_WIDTH_PT - 2 * PADDING };
   drawText(document, { text: caption, fonts: regular, maxSize: 7, ...captionBox });
 
   const gradeText = card.grade && `Grade ${card.grade}`;

@@ -4,7 +4,7 @@ import { PDFDocument } from 'pdfkit';
 import { selectCards } from '../../sql/office/students.js';
 import { UserError } from '../../userError.js';
 import { accessFile } from './arguments.js';
-import { CARD_HEIGHT, CARD_WIDTH, drawCard } from './cardDrawing.js';
+import { CARD_HEIGHT_PT, CARD_WIDTH_PT, drawCard } from './cardDrawing.js';
 import { loadCardFonts } from './cardFonts.js';
 import { requireRoute, requireSchoolNames, requireStudent } from './lookups.js';
 
@@ -36,7 +36,7 @@ async function loadCards(pool, { routeName, schoolName, studentId }) {
 
 /** Returns the top left corner of the card at `indexOnPage` in a grid centred on `page`. */
 function getCardPosition(page, indexOnPage) {
-  const [cellWidth, cellHeight] = [CARD_WIDTH + CARD_GAP, CARD_HEIGHT + CARD_GAP];
+  const [cellWidth, cellHeight] = [CARD_WIDTH_PT + CARD_GAP, CARD_HEIGHT_PT + CARD_GAP];
   const left = (page.width - COLUMN_COUNT * cellWidth + CARD_GAP) / 2;
   const top = (page.height - ROW_COUNT * cellHeight + CARD_GAP) / 2;
   return {

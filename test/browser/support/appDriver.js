@@ -78,7 +78,7 @@ export function createAppDriver(page, previewUrl) {
       await getRow(cardText).click();
     },
 
-    async syncNow() {
+    async forceSync() {
       await page.getByRole('button', { name: /^Sync status/ }).click();
       await pressDialogButton('Sync now');
     },
