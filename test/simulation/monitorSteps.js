@@ -25,20 +25,20 @@ function defineAction(action) {
   });
 }
 
-function openStudentSheet({ service, studentIndex }) {
+function pickStudent({ service, studentIndex }) {
   return selectItem(service.roster, studentIndex)?.student;
 }
 
 /** What monitors do. Each function takes `(step, phone, world)`. */
 export const MONITOR_STEPS = {
   scanCard: defineAction((account, step) =>
-    account.scanCode(step.service.id, openStudentSheet(step)?.qrToken),
+    account.scanCode(step.service.id, pickStudent(step)?.qrToken),
   ),
   confirmStudent: defineAction((account, step) =>
-    account.confirmStudent(step.service.id, openStudentSheet(step)?.id),
+    account.confirmStudent(step.service.id, pickStudent(step)?.id),
   ),
   markAbsent: defineAction((account, step) =>
-    account.markAbsent(step.service.id, openStudentSheet(step)?.id),
+    account.markAbsent(step.service.id, pickStudent(step)?.id),
   ),
   moveStop: defineAction((account, step) => account.moveStop(step.service.id, step.stopOffset)),
   endService: defineAction((account, { service }) =>
