@@ -15,8 +15,9 @@ export default function ScanArea({ serviceId, hasCamera, onCameraError }) {
     <>
       <View style={[styles.panel, { backgroundColor: colors.viewfinder }]}>
         <View style={styles.banners}>
-          {banners.map((banner) => (
-            <ScanBanner key={`${banner.code}/${banner.shownAtMs}`} banner={banner} />
+          {/* Keyed by index, because updating a banner costs less than mounting a new one. */}
+          {banners.map((banner, index) => (
+            <ScanBanner key={index} banner={banner} />
           ))}
         </View>
         <CameraLayer

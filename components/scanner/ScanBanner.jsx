@@ -8,7 +8,15 @@ export default function ScanBanner({ banner }) {
   const { signal, icon, title, detail, stopWarning } = applyRejections(banner, rejections);
   return (
     <>
-      <Notice isAlert variant="large" tone={signal} icon={icon} title={title} detail={detail} />
+      <Notice
+        isAlert
+        eventId={banner.shownAtMs}
+        variant="large"
+        tone={signal}
+        icon={icon}
+        title={title}
+        detail={detail}
+      />
       {stopWarning && (
         <Notice
           isAlert

@@ -10,7 +10,7 @@ const VARIANTS = {
   large: { iconSize: SIZE.iconLarge, titleVariant: 'title', detailVariant: 'titleSmall' },
 };
 
-/** A coloured banner. With `isAlert`, screen readers announce it when it appears. */
+/** A coloured banner. With `isAlert`, screen readers announce it once for each `eventId`. */
 export default function Notice({
   icon,
   title,
@@ -18,11 +18,12 @@ export default function Notice({
   tone = 'warning',
   variant = 'regular',
   isAlert = false,
+  eventId,
   children,
 }) {
   const { tones } = useAppearance();
   const { iconSize, titleVariant, detailVariant } = VARIANTS[variant];
-  useAnnouncement(isAlert ? [title, detail].filter(Boolean).join('. ') : null);
+  useAnnouncement(isAlert ? [title, detail].filter(Boolean).join('. ') : null, eventId);
 
   return (
     <View

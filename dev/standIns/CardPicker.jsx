@@ -34,7 +34,13 @@ function CardPicker({ onCode }) {
 export default memo(CardPicker);
 
 const styles = StyleSheet.create({
-  picker: { alignItems: 'center', justifyContent: 'center' },
+  // Containment keeps these buttons, which a phone lacks, out of the layout that follows a scan.
+  picker: {
+    contain: 'strict',
+    willChange: 'transform',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   hint: { flexShrink: 0, textAlign: 'center' },
   list: { flexGrow: 0, width: '56%', height: '32%' },
   buttons: { gap: SPACE.sm },
