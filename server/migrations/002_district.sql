@@ -32,7 +32,8 @@ create table stops (
 
 -- id is the office's student_id. An erased student keeps only the id, so past totals stand.
 create table students (
-  id text primary key
+  -- Compared bytewise, which is faster than a locale and gives one order on every server.
+  id text collate "C" primary key
     constraint id_is_1_to_64_printable_characters
     check (octet_length(id) between 1 and 64 and id !~ '[[:cntrl:]]' and id = btrim(id)),
   full_name display_name,
@@ -50,7 +51,7 @@ create table students (
 
 create table guardians (
   id uuid primary key default gen_random_uuid(),
-  student_id text not null references students on delete cascade,
+  student_id text collate "C" not null references students on delete cascade,
   contact_order integer not null default 1,
   name display_name not null,
   relation text not null default '' check (length(relation) <= 200),
@@ -60,7 +61,7 @@ create index on guardians (student_id);
 
 create table route_students (
   route_id uuid not null,
-  student_id text not null references students on delete cascade,
+  student_id text collate "C" not null references students on delete cascade,
   stop_id uuid not null,
   primary key (route_id, student_id),
   constraint rider_stop_is_on_route foreign key (stop_id, route_id) references stops (id, route_id)

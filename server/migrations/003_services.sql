@@ -82,7 +82,7 @@ create trigger set_route_version before insert or update on services for each ro
 create table confirmations (
   service_id uuid not null,
   id uuid not null,
-  student_id text not null references students,
+  student_id text collate "C" not null references students,
   monitor_id uuid not null,
   stop_id text not null,
   stop_name text,
