@@ -37,7 +37,6 @@ export const TYPE_SCALE = {
 const SHARED_COLORS = {
   amber: '#FFC526',
   onAmber: '#1D1B20',
-  scrim: '#00000080',
   viewfinder: '#0F0D13',
   onViewfinder: '#FFFFFF',
 };
@@ -55,6 +54,7 @@ const LIGHT_PALETTE = {
   onSurfaceVariant: '#49454F',
   inverseSurface: '#322F35',
   inverseOnSurface: '#F5EFF7',
+  scrim: '#00000080',
   outline: '#79747E',
   outlineVariant: '#CAC4D0',
   success: '#146C2E',
@@ -83,6 +83,7 @@ const DARK_PALETTE = {
   onSurfaceVariant: '#CAC4D0',
   inverseSurface: '#E6E0E9',
   inverseOnSurface: '#322F35',
+  scrim: '#000000B8',
   outline: '#938F99',
   outlineVariant: '#49454F',
   success: '#6DD58C',

@@ -8,15 +8,7 @@ export default function ScanBanner({ banner }) {
   const { signal, icon, title, detail, stopWarning } = applyRejections(banner, rejections);
   return (
     <>
-      <Notice
-        isAlert
-        eventId={banner.shownAtMs}
-        variant="large"
-        tone={signal}
-        icon={icon}
-        title={title}
-        detail={detail}
-      />
+      {/* The warning comes first, so that large text cannot push it off the screen. */}
       {stopWarning && (
         <Notice
           isAlert
@@ -27,6 +19,15 @@ export default function ScanBanner({ banner }) {
           detail={STRINGS.scanner.wrongStop(title)}
         />
       )}
+      <Notice
+        isAlert
+        eventId={banner.shownAtMs}
+        variant="large"
+        tone={signal}
+        icon={icon}
+        title={title}
+        detail={detail}
+      />
     </>
   );
 }

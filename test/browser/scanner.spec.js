@@ -131,7 +131,7 @@ test('a drop-off at another stop gets a banner of its own', async ({ signedInApp
   await app.holdCard('Dev Dunne');
 
   await expect(page.getByRole('alert')).toHaveText([
-    /Dev Dunne.*Dropped off/,
     /Assigned stop: Canal Bridge/,
+    /Dev Dunne.*Dropped off/,
   ]);
 });
