@@ -1,11 +1,5 @@
 import { CONFIRMATION_COLUMNS, SERVICE_COLUMNS } from './columns.js';
-import { runTransaction } from './pool.js';
 import { defineStatement, toJsonArray } from './statement.js';
-
-/** Runs `callback(client)` in a transaction whose statements all see the same snapshot. */
-export function runSnapshotTransaction(pool, callback) {
-  return runTransaction(pool, callback, 'begin isolation level repeatable read read only');
-}
 
 /** Returns the query behind `listServices`. The arguments are SQL expressions. */
 export function buildListedServicesQuery(monitorId, from, to) {

@@ -64,3 +64,8 @@ export async function runTransaction(pool, callback, beginStatement = 'begin') {
     client.release(rollbackError);
   }
 }
+
+/** Runs `callback(client)` in a read-only transaction whose queries all see one snapshot. */
+export function runSnapshotTransaction(pool, callback) {
+  return runTransaction(pool, callback, 'begin isolation level repeatable read read only');
+}

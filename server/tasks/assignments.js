@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import pLimit from 'p-limit';
 import { getContactRange, getLocalDate } from '../../domain/calendar.js';
-import { runSnapshotTransaction } from '../sql/assignments.js';
+import { runSnapshotTransaction } from '../sql/pool.js';
 import { readSummaries } from '../sql/assignmentSummaries.js';
 import { createBatchQueue } from './batchQueue.js';
 import { isRangeWithin, readSnapshot } from './snapshot.js';

@@ -13,8 +13,3 @@ export function runOfficeTransaction(pool, callback, { isDryRun = false } = {}) 
     return result;
   });
 }
-
-/** Runs `callback(client)` in a read-only transaction whose queries all see one snapshot. */
-export function runSnapshotTransaction(pool, callback) {
-  return runTransaction(pool, callback, 'begin isolation level repeatable read read only');
-}

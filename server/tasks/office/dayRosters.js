@@ -10,7 +10,7 @@ import {
 } from '../../sql/office/dayRecords.js';
 import { selectMonitorsByIds } from '../../sql/office/monitors.js';
 import { selectStudents } from '../../sql/office/students.js';
-import { runSnapshotTransaction } from '../../sql/office/transactions.js';
+import { runSnapshotTransaction } from '../../sql/pool.js';
 import { groupRows } from '../import/rowGroups.js';
 import { buildEntries } from './rosterEntries.js';
 

@@ -1,6 +1,6 @@
 import { createNameMatcher } from '../../../domain/nameSearch.js';
 import { selectStudentNames, selectStudents } from '../../sql/office/students.js';
-import { runSnapshotTransaction } from '../../sql/office/transactions.js';
+import { runSnapshotTransaction } from '../../sql/pool.js';
 import { UserError } from '../../userError.js';
 import { cleanText } from '../import/cellText.js';
 import { quoteValue } from '../import/faultList.js';
