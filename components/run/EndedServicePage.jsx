@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { PATHS } from '../../constants/paths.js';
 import { STRINGS } from '../../constants/strings.js';
+import { openContact } from '../contact/openContact.js';
 import ButtonRow from '../ui/ButtonRow.jsx';
 import Notice from '../ui/Notice.jsx';
 import PageFrame from '../ui/PageFrame.jsx';
@@ -16,10 +17,6 @@ function describeDelivery({ status, unsentCount, rejections }) {
   }
   const tone = status === 'cancelled' ? 'errorSoft' : 'successSoft';
   return { icon: 'cloud-done', tone, detail: STRINGS.end.allSent };
-}
-
-function openContact(studentId) {
-  router.navigate(PATHS.studentContact(studentId));
 }
 
 /** The Active service screen, read-only, once the service is completed or cancelled. */

@@ -1,6 +1,4 @@
-import { router } from 'expo-router';
 import { View } from 'react-native';
-import { PATHS } from '../../constants/paths.js';
 import { STUDENT_STATUS_STYLES } from '../../constants/statusStyles.js';
 import { STRINGS } from '../../constants/strings.js';
 import { useTimeZone } from '../../hooks/useAccountState.js';
@@ -11,6 +9,7 @@ import {
   formatEntryName,
   formatRejection,
 } from '../../utils/displayText.js';
+import { openContact } from '../contact/openContact.js';
 import ActionSheet from '../ui/ActionSheet.jsx';
 import ButtonRow from '../ui/ButtonRow.jsx';
 import Notice from '../ui/Notice.jsx';
@@ -85,7 +84,7 @@ export default function StudentSheet({ service, entry, onClose }) {
         tone="plain"
         icon="contact-phone"
         label={STRINGS.run.contact}
-        onPress={closeThen(() => router.navigate(PATHS.studentContact(studentId)))}
+        onPress={closeThen(() => openContact(studentId))}
       />
     </ActionSheet>
   );

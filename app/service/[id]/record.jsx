@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
+import { openContact } from '../../../components/contact/openContact.js';
 import RecordSummary from '../../../components/history/RecordSummary.jsx';
 import MissingServicePage from '../../../components/service/MissingServicePage.jsx';
 import StudentRow from '../../../components/service/StudentRow.jsx';
@@ -7,15 +8,10 @@ import PageFrame from '../../../components/ui/PageFrame.jsx';
 import PageHeader from '../../../components/ui/PageHeader.jsx';
 import RowList from '../../../components/ui/RowList.jsx';
 import SectionHeading from '../../../components/ui/SectionHeading.jsx';
-import { PATHS } from '../../../constants/paths.js';
 import { STRINGS } from '../../../constants/strings.js';
 import { useServiceRecord } from '../../../hooks/useServiceRecord.js';
 import { formatDayWithYear } from '../../../utils/dateText.js';
 import { formatRouteName } from '../../../utils/displayText.js';
-
-function openContact(studentId) {
-  router.navigate(PATHS.studentContact(studentId));
-}
 
 function renderRecordRow({ key, heading, student, ...row }) {
   if (heading) return <SectionHeading>{heading}</SectionHeading>;
